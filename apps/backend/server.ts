@@ -1,0 +1,38 @@
+import { once } from "node:events";
+import { Server } from "node:http";
+
+import { serve } from "@hono/node-server";
+import { WebSocketServer } from "ws";
+
+import { createApp } from "./app";
+import type { Services } from "./services";
+
+const MAX_SOCKET_MESSAGE_BYTES = 16 * 1024;
+
+export type RunningServer = { url: string; close: () => Promise<void> };
+
+export async function startServer(services: Services, webRoot?: string): Promise<RunningServer> {
+  const { HOST, PORT } = services.config;
+  const app = await createApp(services, webRoot);
+  const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_SOCKET_MESSAGE_BYTES });
+  const server = serve({
+    fetch: app.routes.fetch,
+    hostname: HOST,
+    port: PORT,
+    websocket: { server: sockets },
+  });
+  await once(server, "listening");
+  await app.start();
+
+  const address = server.address();
+  const port = typeof address === "object" && address ? address.port : PORT;
+  return {
+    url: `http://${HOST.includes(":") ? `[${HOST}]` : HOST}:${port}`,
+    close: async () => {
+      server.close();
+      for (const socket of sockets.clients) socket.terminate();
+      if (server instanceof Server) server.closeAllConnections();
+      await app.stop();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import { z } from "zod";
+
+export const flightIdSchema = z.uuid().brand<"FlightId">();
+export type FlightId = z.infer<typeof flightIdSchema>;

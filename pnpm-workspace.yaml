@@ -1,0 +1,10 @@
+packages:
+  - "apps/*"
+  - "packages/*"
+  - "infra/drizzle"
+  - "e2e"
+  - "bench"
+onlyBuiltDependencies:
+  - esbuild
+overrides:
+  "drizzle-orm>expo-sqlite": "-"
