@@ -1,0 +1,108 @@
+import { InputError } from "../errors/inputError";
+import { loadGeoid } from "../geo/geoid";
+import type { Fix } from "../track/fix";
+import type { RecordingKind } from "../track/recordingKind";
+import { dateFixes } from "./fixDates";
+import { type DraftFix, type Extensions, readExtensions, readFixLine } from "./fixLine";
+import { blankHeaders, type IgcHeaders, readHeaderLine, readOwnNote } from "./headers";
+import { clearMissingAltitudes } from "./zeroAltitudes";
+
+export const MAX_IGC_BYTES = 50_000_000;
+
+export type IgcErrorCode = "tooLarge" | "notIgc" | "noFixes" | "noDate";
+
+export type IgcFile = {
+  /** The UTC date in the header, as YYYY-MM-DD. */
+  date: string;
+  pilot: string | null;
+  glider: string | null;
+  site: string | null;
+  /** From our own L lines; any other file is an ordinary flight. */
+  kind: RecordingKind;
+  practice: boolean;
+  /** Every well-formed fix in file order. The tracker judges the doubtful ones. */
+  fixes: Fix[];
+  /** B lines that were malformed or held no position. */
+  skippedLines: number;
+};
+
+const LINE_FEED = 10;
+const CARRIAGE_RETURN = 13;
+const SPACE = 32;
+const FIX_RECORD = 66;
+const HEADER_RECORD = 72;
+const EXTENSION_RECORD = 73;
+const NOTE_RECORD = 76;
+const MAKER_LETTER = 88;
+const LONGEST_TEXT_LINE = 300;
+/** Real files have a few dozen header lines; this bounds the text decoded from a hostile one. */
+const MOST_TEXT_LINES = 5000;
+
+/** The format asks for ASCII, but recorders write names in UTF-8 or Latin-1. */
+function lineText(bytes: Uint8Array, start: number, end: number): string {
+  const line = bytes.subarray(start, Math.min(end, start + LONGEST_TEXT_LINE));
+  const text = new TextDecoder().decode(line);
+  return text.includes("\uFFFD") ? String.fromCharCode(...line) : text;
+}
+
+function readLines(bytes: Uint8Array): [IgcHeaders, DraftFix[], skippedLines: number] {
+  const headers = blankHeaders();
+  const fixes: DraftFix[] = [];
+  let extensions: Extensions = readExtensions("", false);
+  let skippedLines = 0;
+  let textLines = 0;
+
+  const length = bytes.length;
+  for (let start = 0, end = 0; start < length; start = end + 1) {
+    const record = bytes[start] ?? 0;
+    end = start;
+    // Blank lines, indentation and a byte-order mark come before the record's letter.
+    if (record <= SPACE || record > 127) continue;
+    while (end < length && bytes[end] !== CARRIAGE_RETURN && bytes[end] !== LINE_FEED) end++;
+
+    if (record === FIX_RECORD) {
+      const fix = readFixLine(bytes, start, end, extensions);
+      if (fix) fixes.push(fix);
+      else skippedLines++;
+    } else if (record === HEADER_RECORD && textLines++ < MOST_TEXT_LINES) {
+      readHeaderLine(headers, lineText(bytes, start, end));
+    } else if (record === EXTENSION_RECORD && textLines++ < MOST_TEXT_LINES) {
+      extensions = readExtensions(lineText(bytes, start, end), headers.writtenByUs);
+    } else if (record === NOTE_RECORD && headers.writtenByUs && bytes[start + 1] === MAKER_LETTER) {
+      if (textLines++ < MOST_TEXT_LINES) readOwnNote(headers, lineText(bytes, start, end));
+    }
+  }
+  return [headers, fixes, skippedLines];
+}
+
+function refuse(code: IgcErrorCode, message: string): never {
+  throw new InputError(code, message);
+}
+
+/** Reads leniently. Asynchronous because ellipsoid heights need the geoid grid to be loaded. */
+export async function readIgc(bytes: Uint8Array): Promise<IgcFile> {
+  if (bytes.length > MAX_IGC_BYTES) refuse("tooLarge", "The file is over 50 MB.");
+  const [headers, fixes, skippedLines] = readLines(bytes);
+  const { date, pilot, glider, site, kind, practice } = headers;
+  if (fixes.length === 0) {
+    if (date === null) refuse("notIgc", "This is not an IGC file: it has no date and no fixes.");
+    refuse("noFixes", "The IGC file has no fixes (B lines).");
+  }
+  if (date === null) refuse("noDate", "The IGC file has no valid date (HFDTE line).");
+
+  dateFixes(fixes, Date.parse(date));
+  clearMissingAltitudes(fixes, "baroAlt");
+  clearMissingAltitudes(fixes, "gnssAlt");
+  if (headers.ellipsoidHeights) await convertToGeoid(fixes);
+  return { date, pilot, glider, site, kind, practice, fixes, skippedLines };
+}
+
+async function convertToGeoid(fixes: DraftFix[]): Promise<void> {
+  const ellipsoidToGnssAltitude = await loadGeoid();
+  // The tracker knows a copied column by its equal values, which the conversion would hide.
+  const copied = fixes.every((fix) => Object.is(fix.baroAlt, fix.gnssAlt));
+  for (const fix of fixes) {
+    fix.gnssAlt = ellipsoidToGnssAltitude(fix.lat, fix.lon, fix.gnssAlt);
+    if (copied) fix.baroAlt = null;
+  }
+}
