@@ -1,0 +1,61 @@
+import { toUnit } from "@packages/domain/units/units";
+import dayjs from "dayjs";
+import customParseFormat from "dayjs/plugin/customParseFormat.js";
+import utc from "dayjs/plugin/utc.js";
+import { z } from "zod";
+
+import { FeedError } from "../feedError";
+import type { Report, Site } from "./feed";
+
+dayjs.extend(utc);
+dayjs.extend(customParseFormat);
+
+/** A number, or its decimal text. Unlike `Number`, it does not read an empty text as 0. */
+export const decimal = z.union([
+  z.number(),
+  z.string().trim().regex(z.regexes.number).transform(Number),
+]);
+
+/** Providers write a missing value as a dash, an empty element, null or no key. */
+export const measured = decimal.nullable().catch(null);
+
+export const metresPerSecondAsKmh = measured.transform((ms) =>
+  ms === null ? null : toUnit(ms, "kmh"),
+);
+
+export const stationCode = z.union([z.string(), z.number().transform(String)]);
+
+/** ISO 8601, with or without seconds. A time that names no offset is UTC. */
+export const isoTime = z
+  .string()
+  .regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/)
+  .transform((text) => Date.parse(/T[\d:.]+$/.test(text) ? `${text}Z` : text));
+
+export function utcTime(text: string, format: string): number {
+  return dayjs.utc(text, format, true).valueOf();
+}
+
+/** The rows that fit. One bad row spoils no other, but a reply with no good row is garbled. */
+export function rowsOf<Row>(schema: z.ZodType<Row>, rows: unknown): Row[] {
+  const given = z.array(z.unknown()).parse(rows);
+  const good = given.flatMap((row) => {
+    const parsed = schema.safeParse(row);
+    return parsed.success ? [parsed.data] : [];
+  });
+  if (good.length === 0) throw new FeedError("The reply holds no readable station.");
+  return good;
+}
+
+/** Puts readings at their stations, and skips those that the list lacks. */
+export function atSites(
+  sites: Site[],
+  readings: (Omit<Report, keyof Site> & { code: string })[],
+): Report[] {
+  const byCode = new Map(sites.map((site) => [site.code, site]));
+  return readings.flatMap((reading) => {
+    const site = byCode.get(reading.code);
+    return site ? [{ ...site, ...reading }] : [];
+  });
+}
+
+export const TEN_MINUTES = { intervalMin: 10, gustWindowMin: 10 };

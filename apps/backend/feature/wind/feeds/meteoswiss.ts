@@ -1,0 +1,66 @@
+import Papa from "papaparse";
+import { z } from "zod";
+
+import type { Feed } from "./feed";
+import { atSites, decimal, measured, rowsOf, TEN_MINUTES, utcTime } from "./fields";
+
+const VALUES_URL = "https://data.geo.admin.ch/ch.meteoschweiz.messwerte-aktuell/VQHA80.csv";
+const STATIONS_URL = "https://data.geo.admin.ch/ch.meteoschweiz.ogd-smn/ogd-smn_meta_stations.csv";
+
+const siteRow = z
+  .object({
+    station_abbr: z.string(),
+    station_name: z.string(),
+    station_height_masl: measured,
+    station_coordinates_wgs84_lat: decimal,
+    station_coordinates_wgs84_lon: decimal,
+  })
+  .transform((row) => ({
+    code: row.station_abbr,
+    name: row.station_name,
+    lat: row.station_coordinates_wgs84_lat,
+    lon: row.station_coordinates_wgs84_lon,
+    heightM: row.station_height_masl,
+  }));
+
+// The only feed in km/h.
+const valueRow = z
+  .object({
+    "Station/Location": z.string(),
+    Date: z.string(),
+    fu3010z0: measured,
+    fu3010z1: measured,
+    dkl010z0: measured,
+    fu3towz0: measured,
+    fu3towz1: measured,
+    dv1towz0: measured,
+  })
+  .transform((row) => ({
+    code: row["Station/Location"],
+    observedAt: utcTime(row.Date, "YYYYMMDDHHmm"),
+    ...TEN_MINUTES,
+    ...(row.fu3010z0 === null
+      ? { speedKmh: row.fu3towz0, gustKmh: row.fu3towz1, dirDeg: row.dv1towz0, tower: true }
+      : { speedKmh: row.fu3010z0, gustKmh: row.fu3010z1, dirDeg: row.dkl010z0 }),
+  }));
+
+/** A row of the wrong length was cut off or shifted, and its numbers cannot be trusted. */
+function wholeRows(text: string): object[] {
+  const { data, meta } = Papa.parse<object>(text, { header: true, skipEmptyLines: "greedy" });
+  return data.filter((row) => Object.keys(row).length === meta.fields?.length);
+}
+
+export const meteoswiss: Feed = {
+  id: "meteoswiss",
+  provider: "meteoswiss",
+  pollEveryMin: 5,
+  frozenAfterMin: 45,
+  connect: ({ client }) => {
+    const sites = client.daily(STATIONS_URL, {
+      charset: "windows-1252",
+      parse: (text) => rowsOf(siteRow, wholeRows(text)),
+    });
+    const values = client.conditional({ parse: (text) => rowsOf(valueRow, wholeRows(text)) });
+    return async () => atSites(await sites.get(), await values(VALUES_URL));
+  },
+};

@@ -1,0 +1,44 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { text } from "node:stream/consumers";
+
+import { serverValues } from "@infra/drizzle/schema/serverValue";
+import { afterAll, describe, expect, it } from "vitest";
+
+import { testPostgresUrl } from "../testing/testServices";
+import { openDatabase } from "./database";
+
+const DATA_DIR = await mkdtemp(join(tmpdir(), "glider-"));
+afterAll(() => rm(DATA_DIR, { recursive: true, force: true }));
+
+/** Its timers fire at once, so that it does not sit out the wait for a killed server's lock. */
+function openInAnotherProcess() {
+  const script = `
+    const { openDatabase } = await import(${JSON.stringify(new URL("./database.ts", import.meta.url))});
+    globalThis.setTimeout = (callback) => setImmediate(callback);
+    await openDatabase(${JSON.stringify({ DATA_DIR })});
+    process.exit(0);`;
+  return spawn(process.execPath, ["--import", "tsx", "--input-type=module", "--eval", script]);
+}
+
+describe.skipIf(testPostgresUrl)("the embedded database", () => {
+  it("refuses a second process, and keeps its rows over a restart", async () => {
+    const first = await openDatabase({ DATA_DIR });
+    await first.db.insert(serverValues).values({ name: "kept", value: "yes" });
+
+    const second = openInAnotherProcess();
+    const [errors, [status]] = await Promise.all([text(second.stderr), once(second, "exit")]);
+    expect(errors).toContain(`Another process is using the database in ${DATA_DIR}`);
+    expect(status).toBe(1);
+    await first.close();
+
+    const restarted = await openDatabase({ DATA_DIR });
+    expect(await restarted.db.select().from(serverValues)).toEqual([
+      { name: "kept", value: "yes" },
+    ]);
+    await restarted.close();
+  });
+});
