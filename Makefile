@@ -1,0 +1,56 @@
+PNPM := npx -y pnpm@10.34.11
+export PATH := $(CURDIR)/node_modules/.bin:$(PATH)
+export EXPO_OFFLINE := 1
+export EXPO_NO_TELEMETRY := 1
+
+sources = $(shell find $(1) -name node_modules -prune -o -name vendor -prune -o -name '.*' -prune \
+	-o -type f ! -name '*.test.*' -print)
+INSTALLED := node_modules/.modules.yaml
+MOBILE := cd apps/mobile &&
+
+.PHONY: start build install test lint unit native browser e2e bench
+
+start: build
+	node dist/glider.mjs serve
+
+install: $(INSTALLED)
+
+build: dist/glider.mjs dist/web/index.html
+
+test: lint unit native e2e
+
+lint: $(INSTALLED)
+	biome ci .
+	tsc
+	tsc -p apps/mobile
+	knip
+
+unit: $(INSTALLED) dist/glider.mjs
+	vitest run
+	scripts/withPostgres.sh vitest run apps/backend
+
+native: $(INSTALLED)
+	$(MOBILE) node_modules/.bin/jest
+	$(MOBILE) node_modules/.bin/expo export --platform ios --platform android \
+		--output-dir dist $(if $(filter aarch64,$(shell uname -m)),--no-bytecode)
+
+browser: $(INSTALLED)
+	scripts/installBrowser.sh
+
+e2e: build browser
+	cd e2e && node_modules/.bin/playwright test
+
+bench: build browser
+	scripts/withPostgres.sh tsx bench/run.ts $(SUITES)
+
+$(INSTALLED): pnpm-lock.yaml
+	$(PNPM) install --frozen-lockfile --config.confirm-modules-purge=false
+	touch $@
+
+dist/glider.mjs: $(INSTALLED) scripts/buildCommand.ts $(call sources,apps/backend apps/cli infra packages)
+	tsx scripts/buildCommand.ts
+
+dist/web/index.html: $(INSTALLED) scripts/finishWeb.ts $(call sources,apps/mobile/src apps/mobile/assets packages) \
+		$(wildcard apps/mobile/*.* apps/mobile/public/*.*)
+	$(MOBILE) node_modules/.bin/expo export --platform web --output-dir .expo/web
+	tsx scripts/finishWeb.ts

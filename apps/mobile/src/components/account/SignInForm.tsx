@@ -1,0 +1,3 @@
+export function SignInForm(_props: { onDone: () => void }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CompetitionList() {
+  return null;
+}

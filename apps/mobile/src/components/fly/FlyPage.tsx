@@ -1,0 +1,3 @@
+export function FlyPage() {
+  return null;
+}

@@ -1,0 +1,4 @@
+import type { Saga } from "redux-saga";
+
+export const competitionsReducers = {};
+export const competitionsSagas: Saga[] = [];

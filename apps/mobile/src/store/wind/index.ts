@@ -1,0 +1,4 @@
+import type { Saga } from "redux-saga";
+
+export const windReducers = {};
+export const windSagas: Saga[] = [];

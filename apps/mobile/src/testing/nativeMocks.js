@@ -1,0 +1,40 @@
+// Stand-ins for the native modules that jest-expo lacks. A test can replace any of them.
+
+// MapLibre keeps its real components; only its TurboModules are replaced.
+jest.mock("react-native/Libraries/TurboModule/TurboModuleRegistry", () => {
+  const registry = jest.requireActual("react-native/Libraries/TurboModule/TurboModuleRegistry");
+  const anyMethod = {
+    get: (methods, name) => {
+      methods[name] ??= jest.fn(() => ({ remove() {} }));
+      return methods[name];
+    },
+  };
+  return {
+    ...registry,
+    getEnforcing: (name) =>
+      name.startsWith("MLRN") ? new Proxy({}, anyMethod) : registry.getEnforcing(name),
+  };
+});
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-audio-api", () => require("react-native-audio-api/mock"));
+jest.mock("expo-sqlite", () => ({
+  openDatabaseAsync: () => require("./testDatabase").openTestConnection(),
+}));
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+jest.mock("expo-audio", () => ({
+  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() })),
+  setAudioModeAsync: jest.fn(),
+}));
+jest.mock("expo-sensors", () => ({ Barometer: require("expo-sensors/build/Barometer").default }));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { LOW: 4, HIGH: 6 },
+  getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));

@@ -1,0 +1,18 @@
+/** Sink is blue and climb runs from yellow to red. Draw it with an outline. */
+export const CLIMB_RAMP = [
+  { fromMs: Number.NEGATIVE_INFINITY, color: "#3b82f6" },
+  { fromMs: -2, color: "#7dd3fc" },
+  { fromMs: -0.5, color: "#e7e5e4" },
+  { fromMs: 0.2, color: "#facc15" },
+  { fromMs: 1, color: "#f97316" },
+  { fromMs: 2, color: "#ef4444" },
+] as const;
+
+const UNKNOWN_CLIMB = CLIMB_RAMP[2].color;
+
+export function climbColor(climbMs: number | null): string {
+  let color: string = UNKNOWN_CLIMB;
+  if (climbMs === null) return color;
+  for (const step of CLIMB_RAMP) if (climbMs >= step.fromMs) color = step.color;
+  return color;
+}

@@ -1,0 +1,15 @@
+export type PickedFile = {
+  name: string;
+  /** Known before reading, so that an oversized file is refused unread. */
+  sizeBytes: number;
+  read: () => Promise<Uint8Array>;
+};
+
+export type SharedFile = { name: string; mimeType: string; content: Uint8Array | string };
+
+export type FilesPort = {
+  /** Empty when the pilot cancels. */
+  pick: (options?: { multiple?: boolean }) => Promise<PickedFile[]>;
+  /** Opens the share sheet on a phone and downloads the file in a browser. */
+  share: (file: SharedFile) => Promise<void>;
+};

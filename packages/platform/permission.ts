@@ -1,0 +1,2 @@
+/** `unasked` can still be asked for; `denied` is changed only in the system's settings. */
+export type Permission = "granted" | "unasked" | "denied";
