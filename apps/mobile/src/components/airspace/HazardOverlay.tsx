@@ -1,0 +1,3 @@
+export function HazardOverlay() {
+  return null;
+}

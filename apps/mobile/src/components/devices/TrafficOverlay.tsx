@@ -1,0 +1,3 @@
+export function TrafficOverlay() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { TileDefinitions } from "@/components/cockpit/tile/definition";
+
+export const devicesTiles: TileDefinitions = {};

@@ -1,0 +1,3 @@
+export function FinalGlideBanner() {
+  return null;
+}

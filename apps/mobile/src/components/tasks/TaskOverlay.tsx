@@ -1,0 +1,3 @@
+export function TaskOverlay() {
+  return null;
+}

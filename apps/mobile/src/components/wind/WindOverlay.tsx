@@ -1,0 +1,3 @@
+export function WindOverlay() {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { createContext, useContext, useMemo } from "react";
+import { useStore } from "react-redux";
+
+export type Instruments = RootState extends { recording: infer Recording }
+  ? Pick<Recording, keyof Recording & ("flight" | "tracker" | "trail")>
+  : Record<string, unknown>;
+
+/** Where tiles read the flight from. */
+export type InstrumentSource = {
+  /** False in a replay or a figure, where tiles must not act, ask the network or read the clock. */
+  live: boolean;
+  /** Gives the same object until something changes. */
+  read: () => Instruments;
+  subscribe: (onChange: () => void) => () => void;
+};
+
+/** Without a provider, tiles show the open recording. */
+export const InstrumentSourceContext = createContext<InstrumentSource | null>(null);
+
+export function fixedSource(instruments: Instruments): InstrumentSource {
+  return { live: false, read: () => instruments, subscribe: () => () => {} };
+}
+
+export function useInstrumentSource(): InstrumentSource {
+  const provided = useContext(InstrumentSourceContext);
+  const store = useStore<RootState>();
+  return useMemo(
+    () =>
+      provided ?? {
+        live: true,
+        read: () => Reflect.get(store.getState(), "recording"),
+        subscribe: store.subscribe,
+      },
+    [provided, store],
+  );
+}
+
+export function useIsLive(): boolean {
+  return useInstrumentSource().live;
+}
