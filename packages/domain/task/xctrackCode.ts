@@ -1,0 +1,44 @@
+import { unzlibSync } from "fflate";
+import { toUint8Array } from "js-base64";
+
+import { MAX_TASK_BYTES, taskError } from "./taskError";
+
+/** Several times what a QR code holds. Deflate grows at most a thousandfold. */
+const MAX_COMPRESSED_LENGTH = 20_000;
+const PREFIX = /^XCTSK(Z?):/i;
+
+export function isXctrackText(text: string): boolean {
+  return /^\s*(XCTSKZ?:|\{)/i.test(text);
+}
+
+/** The JSON inside a task file, an `XCTSK:` code or an `XCTSKZ:` code. */
+export function unwrapXctrack(text: string): unknown {
+  if (text.length > MAX_TASK_BYTES) throw taskError("tooLarge");
+  if (!isXctrackText(text)) throw taskError("notTask");
+  const compressed = Boolean(PREFIX.exec(text.trim())?.[1]);
+  const body = text.trim().replace(PREFIX, "");
+  if (compressed && body.length > MAX_COMPRESSED_LENGTH) throw taskError("tooLarge");
+  try {
+    return JSON.parse(compressed ? new TextDecoder().decode(unzlibSync(toUint8Array(body))) : body);
+  } catch {
+    throw taskError("damaged");
+  }
+}
+
+/** The integers of a `z` string. Unlike a polyline's, each is absolute. Empty if it is damaged. */
+export function packedIntegers(packed: string): number[] {
+  const integers: number[] = [];
+  let sum = 0;
+  let shift = 0;
+  for (const character of packed) {
+    const bits = character.charCodeAt(0) - 63;
+    if (bits < 0 || bits > 63 || shift > 30) return [];
+    sum |= (bits & 31) << shift;
+    shift += 5;
+    if (bits >= 32) continue;
+    integers.push(sum & 1 ? ~(sum >> 1) : sum >> 1);
+    sum = 0;
+    shift = 0;
+  }
+  return shift === 0 ? integers : [];
+}
