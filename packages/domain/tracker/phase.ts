@@ -1,0 +1,122 @@
+import { HOUR_MS, SECOND_MS } from "../time/durations";
+import type { EventLog, FlightDraft, FlightEvent, Terrain } from "./flightState";
+import { climbBetween, type TrackPoint } from "./recent";
+import { landingPoint, takeoffPoint } from "./runs";
+import {
+  changeSegment,
+  isGroundTravel,
+  recordingTotals,
+  type Segment,
+  withSegments,
+} from "./segments";
+import { NO_TOTALS, tallyTo } from "./totals";
+import { NO_SIGNS, showsHeight, showsVehicle, stepTravelSigns } from "./travelSigns";
+
+const AUTO_END_MS = 2 * HOUR_MS;
+const FROM_THE_START_MS = 2 * SECOND_MS;
+const MID_AIR = { climbMs: 0.4, aboveGroundM: 100 };
+
+/** Takeoff, landing, the verdict on ground travel, the totals and the automatic end. */
+export function stepPhase(
+  flight: FlightDraft,
+  point: TrackPoint,
+  events: EventLog<FlightEvent>,
+  terrain: Terrain,
+): void {
+  if (flight.phase.firstFixT === null) flight.phase = { ...flight.phase, firstFixT: point.t };
+  const { open } = flight.phase;
+  if (open) {
+    const landing = landingPoint(flight);
+    if (landing) land(flight, open, landing, events);
+    else {
+      const { vario, motion } = flight;
+      flight.tally = tallyTo(flight.tally, open.launch, point, vario.climbMs, motion.speedMs);
+      if (open.shown !== "flight") judgeSegment(flight, open, point, events, terrain);
+    }
+  } else {
+    const launch = takeoffPoint(flight);
+    if (launch) takeOff(flight, launch, point, events, terrain);
+  }
+  flight.totals = recordingTotals(flight.phase, flight.tally);
+
+  const { landing, autoEnded } = flight.phase;
+  if (flight.kind === "flight" && landing && !autoEnded && point.t - landing.t >= AUTO_END_MS) {
+    flight.phase = { ...flight.phase, autoEnded: true };
+    events.push({ type: "autoEnd", t: point.t });
+  }
+}
+
+function takeOff(
+  flight: FlightDraft,
+  launch: TrackPoint,
+  point: TrackPoint,
+  events: EventLog<FlightEvent>,
+  terrain: Terrain,
+): void {
+  const { phase } = flight;
+  const previous = phase.segments.at(-1);
+  const segment: Segment = {
+    launch,
+    landing: null,
+    // The pilot armed the recording to fly, so only later segments need proof.
+    shown: previous ? "nothing" : "flight",
+    mark: "auto",
+    totals: NO_TOTALS,
+  };
+  // The halt that split a drive in two was a stop as well.
+  flight.travelSigns = { ...NO_SIGNS, stopped: previous !== undefined && isGroundTravel(previous) };
+  flight.tally = [...flight.recent, point]
+    .filter(({ t }) => t >= launch.t)
+    .reduce((tally, each) => tallyTo(tally, launch, each, null, null), NO_TOTALS);
+  flight.phase = { ...withSegments(phase, [...phase.segments, segment]), autoEnded: false };
+  events.push({ type: "takeoff", t: launch.t, point: launch });
+
+  if (launch.t - (phase.firstFixT ?? 0) > FROM_THE_START_MS) return;
+  const heightM = aboveGroundM(launch, terrain);
+  const climbMs = climbBetween(launch, point, flight.sources.leading) ?? 0;
+  if (heightM === null ? Math.abs(climbMs) >= MID_AIR.climbMs : heightM >= MID_AIR.aboveGroundM) {
+    flight.phase = { ...flight.phase, startedInAir: true };
+    events.push({ type: "midAirStart", t: launch.t });
+  }
+}
+
+function land(
+  flight: FlightDraft,
+  open: Segment,
+  landing: TrackPoint,
+  events: EventLog<FlightEvent>,
+): void {
+  const totals = tallyTo(flight.tally, open.launch, landing, null, null);
+  flight.phase = changeSegment(flight.phase, open, { landing, totals });
+  flight.tally = NO_TOTALS;
+  events.push({
+    type: "landing",
+    t: landing.t,
+    point: landing,
+    groundTravel: isGroundTravel(open),
+  });
+}
+
+function judgeSegment(
+  flight: FlightDraft,
+  open: Segment,
+  point: TrackPoint,
+  events: EventLog<FlightEvent>,
+  terrain: Terrain,
+): void {
+  const heightM = aboveGroundM(point, terrain);
+  const signs = stepTravelSigns(flight.travelSigns, flight, flight.vario.averageMs, heightM);
+  flight.travelSigns = signs;
+  const circled = flight.wind !== null && flight.wind.t > open.launch.t;
+  if (circled || showsHeight(signs)) {
+    flight.phase = changeSegment(flight.phase, open, { shown: "flight" });
+  } else if (open.shown === "nothing" && showsVehicle(signs, flight.kind !== "session")) {
+    flight.phase = changeSegment(flight.phase, open, { shown: "vehicle" });
+    if (open.mark === "auto") events.push({ type: "groundTravel", t: open.launch.t });
+  }
+}
+
+function aboveGroundM({ lat, lon, gnssAlt }: TrackPoint, terrain: Terrain): number | null {
+  const groundM = terrain.groundAltM?.(lat, lon) ?? null;
+  return groundM === null || gnssAlt === null ? null : gnssAlt - groundM;
+}
