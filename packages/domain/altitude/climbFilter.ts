@@ -14,6 +14,8 @@ export type ClimbFilter = {
 const GUSTINESS = 0.03;
 /** Small, so that a new source's first noisy readings do not swing the needle. */
 const STARTING_CLIMB_VARIANCE = 0.05;
+const SURPRISE_M = 6;
+const SURPRISE_MS = 12;
 
 /** Starts on a new level, carrying over the climb that was shown. */
 export function startClimbFilter(
@@ -30,6 +32,12 @@ export function startClimbFilter(
     covariance: 0,
     climbVariance: STARTING_CLIMB_VARIANCE,
   };
+}
+
+/** Further from the expected height than entering a spiral dive explains: a spike or a new level. */
+export function isSurprising(filter: ClimbFilter, t: number, altM: number): boolean {
+  const dt = (t - filter.t) / SECOND_MS;
+  return Math.abs(altM - filter.altM - filter.climbMs * dt) > SURPRISE_M + SURPRISE_MS * dt;
 }
 
 export function stepClimbFilter(

@@ -23,7 +23,9 @@ type Column = {
 const SPIKE_LENGTH = 3;
 const JUMPS_TOLERATED = 3;
 const BROKEN_SHARE = 0.02;
-const MOSTLY = 0.5;
+const FROZEN_SHARE = 0.2;
+const FAR_OFF_SHARE = 0.1;
+const SHIFTS_TOLERATED = 20;
 const IDENTICAL_SHARE = 0.99;
 
 /** Judges each altitude column of a whole recording, and blanks whatever is not believed. */
@@ -32,9 +34,14 @@ export function cleanAltitudes(fixes: readonly Fix[]): {
   sources: Record<AltitudeSource, SourceStatus>;
 } {
   const columns = { baro: surveyColumn(fixes, "baro"), gnss: surveyColumn(fixes, "gnss") };
-  const gnss = judgeColumn(columns.gnss);
+  let gnss = judgeColumn(columns.gnss);
   let baro = judgeColumn(columns.baro);
-  if (baro === "ok" && gnss === "ok") baro = judgeBaroBesideGnss(fixes);
+  if (baro === "ok" && gnss === "ok") {
+    const together = compareColumns(fixes);
+    // GNSS is believed over a barometer far from it, unless it was GNSS that jumped away.
+    if (together === "farOff" && columns.gnss.shifts > columns.baro.shifts) gnss = together;
+    else baro = together;
+  }
 
   const cleaned = fixes.map((fix) => {
     const baroAlt = baro === "ok" ? fix.baroAlt : null;
@@ -103,12 +110,12 @@ function isSpike(
 function judgeColumn({ readings, spikes, shifts, stuck }: Column): SourceStatus {
   if (readings === 0) return "absent";
   const jumps = spikes.length + shifts;
-  if (spikes.length === readings) return "spiking";
+  if (spikes.length === readings || shifts > SHIFTS_TOLERATED) return "spiking";
   if (jumps > JUMPS_TOLERATED && jumps > readings * BROKEN_SHARE) return "spiking";
-  return stuck > readings * MOSTLY ? "frozen" : "ok";
+  return stuck > readings * FROZEN_SHARE ? "frozen" : "ok";
 }
 
-function judgeBaroBesideGnss(fixes: readonly Fix[]): SourceStatus {
+function compareColumns(fixes: readonly Fix[]): SourceStatus {
   let pairs = 0;
   let equal = 0;
   let far = 0;
@@ -120,5 +127,5 @@ function judgeBaroBesideGnss(fixes: readonly Fix[]): SourceStatus {
     else if (apartM > FAR_OFF_M) far++;
   }
   if (equal > pairs * IDENTICAL_SHARE) return "duplicated";
-  return far > pairs * MOSTLY ? "farOff" : "ok";
+  return far > pairs * FAR_OFF_SHARE ? "farOff" : "ok";
 }

@@ -27,7 +27,6 @@ type Spikes = {
   readonly lastT: number;
   /** The reading that was just refused; a second one like it means that the level has shifted. */
   readonly refused: number | null;
-  readonly shiftedT: number | null;
 };
 
 /** The live verdict on both altitude sources, from the fixes so far. */
@@ -54,7 +53,7 @@ const SILENT = {
   t: 0,
   changedT: 0,
   otherAtChange: null,
-  spikes: { count: 0, lastT: 0, refused: null, shiftedT: null },
+  spikes: { count: 0, lastT: 0, refused: null },
 } as const;
 
 export const NO_SOURCES: Sources = {
@@ -102,10 +101,8 @@ function stepHealth<Altitude extends number>(
     const confirmed =
       spikes.refused !== null && !isAltitudeJump(alt - spikes.refused, t - spikes.lastT);
     if (!confirmed) return refuse(health, alt, t);
-    spikes = { ...spikes, refused: null, shiftedT: t };
-  } else if (spikes.refused !== null) {
-    spikes = { ...spikes, refused: null };
   }
+  if (spikes.refused !== null) spikes = { ...spikes, refused: null };
 
   const stuck = alt === health.alt && (airborne || health.status === "frozen");
   const changedT = stuck ? health.changedT : t;

@@ -1,8 +1,12 @@
 import { altitudeOfPressure } from "../altitude/atmosphere";
-import { type ClimbFilter, startClimbFilter, stepClimbFilter } from "../altitude/climbFilter";
+import {
+  type ClimbFilter,
+  isSurprising,
+  startClimbFilter,
+  stepClimbFilter,
+} from "../altitude/climbFilter";
 import { continuesPressure, type PressureSample } from "../altitude/pressureSample";
 import { READING_LIFE_MS } from "../altitude/sourceRules";
-import { SECOND_MS } from "../time/durations";
 
 /** The live barometer, between fixes. Nothing that is stored or counted may depend on it. */
 export type LiveBarometer = {
@@ -14,9 +18,6 @@ export type LiveBarometer = {
 
 /** In m²: 0.02 hPa. */
 const NOISE_VARIANCE = 0.034;
-/** More than the filter lags on entering a spiral dive. */
-const SPIKE_M = 6;
-const SPIKE_GROWTH_MS = 6;
 
 export function stepBarometer(
   live: LiveBarometer | null,
@@ -31,8 +32,7 @@ export function stepBarometer(
   }
   const { filter } = live;
   if (sample.source !== live.sample.source) return restarted(sample, alt, filter.climbMs);
-  const dt = elapsedMs / SECOND_MS;
-  if (Math.abs(alt - filter.altM - filter.climbMs * dt) > SPIKE_M + SPIKE_GROWTH_MS * dt) {
+  if (isSurprising(filter, sample.t, alt)) {
     return live.doubted
       ? restarted(sample, alt, filter.climbMs)
       : { sample, filter, doubted: true };

@@ -64,8 +64,8 @@ export function advanceFlight(
   flight.point = point;
   flight.motion = motion;
   flight.recent = remember(flight.recent, point);
-  flight.runs = stepRuns(flight.runs, motion, flight.recent, point);
-  flight.vario = stepVario(flight.vario, flight.sources, flight.recent, point, leaped);
+  flight.runs = stepRuns(flight.runs, motion.speedMs, point);
+  flight.vario = stepVario(flight.vario, flight.sources.leading, flight.recent, point, leaped);
   if (flight.qnh === null && flight.phase.segments.length === 0) {
     flight.qnh = settledQnh(flight.recent, fix);
     if (flight.qnh) events.push({ type: "qnhSet", t, qnh: flight.qnh });

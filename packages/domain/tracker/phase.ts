@@ -1,6 +1,6 @@
 import { HOUR_MS, SECOND_MS } from "../time/durations";
 import type { EventLog, FlightDraft, FlightEvent, Terrain } from "./flightState";
-import { climbBetween, type TrackPoint } from "./recent";
+import { climbBetween, speedBetween, type TrackPoint } from "./recent";
 import { landingPoint, takeoffPoint } from "./runs";
 import {
   changeSegment,
@@ -29,8 +29,8 @@ export function stepPhase(
     const landing = landingPoint(flight);
     if (landing) land(flight, open, landing, events);
     else {
-      const { vario, motion } = flight;
-      flight.tally = tallyTo(flight.tally, open.launch, point, vario.climbMs, motion.speedMs);
+      const speedMs = creditedSpeed(flight, point);
+      flight.tally = tallyTo(flight.tally, open.launch, point, flight.vario.climbMs, speedMs);
       if (open.shown !== "flight") judgeSegment(flight, open, point, events, terrain);
     }
   } else {
@@ -44,6 +44,13 @@ export function stepPhase(
     flight.phase = { ...flight.phase, autoEnded: true };
     events.push({ type: "autoEnd", t: point.t });
   }
+}
+
+/** A position that catches up after freezing must not set a speed record. */
+function creditedSpeed({ motion, recent }: FlightDraft, point: TrackPoint): number | null {
+  const { speedMs, speedIsDerived } = motion;
+  if (speedMs === null || !speedIsDerived) return speedMs;
+  return speedMs <= 2 * speedBetween(recent[0] ?? point, point) ? speedMs : null;
 }
 
 function takeOff(

@@ -42,6 +42,11 @@ export function pointAt(recent: Recent, t: number): TrackPoint | undefined {
   return recent[0];
 }
 
+/** The mean speed along the track. */
+export function speedBetween(from: TrackPoint, to: TrackPoint): number {
+  return ((to.odometerM - from.odometerM) * SECOND_MS) / (to.t - from.t);
+}
+
 /** The mean climb between two points on one source; null if either lacks it. */
 export function climbBetween(
   from: TrackPoint,

@@ -1,12 +1,13 @@
 import type { AltitudeSource } from "../altitude/sourceRules";
 import { SECOND_MS } from "../time/durations";
-import { type Motion, SPEED_BASELINE_MS } from "./motion";
+import type { Motion } from "./motion";
 import {
   climbBetween,
   isAltitudeSteady,
   JITTER_MS,
   pointAt,
   type Recent,
+  speedBetween,
   type TrackPoint,
 } from "./recent";
 
@@ -28,48 +29,40 @@ const MOVING_MS = 5 * KMH;
 const STILL_MS = 3 * KMH;
 /** One step's speed is rough, as its timestamps jitter. */
 const FAST_STEP_MS = 0.75 * FAST_MS;
+/** One long step could be a glitch. */
+const LONGEST_STEP_MS = 3 * SECOND_MS;
 const TAKEOFF_RUN_MS = 10 * SECOND_MS;
 const SLOW_TAKEOFF_RUN_MS = 20 * SECOND_MS;
 const SLOW_TAKEOFF_CLIMB_MS = { min: 0.75, max: 10 };
 const LANDING_RUN_MS = 30 * SECOND_MS;
 
-export function stepRuns(runs: Runs, motion: Motion, recent: Recent, point: TrackPoint): Runs {
-  const { speedMs, speedIsDerived } = motion;
+export function stepRuns(runs: Runs, speedMs: number | null, point: TrackPoint): Runs {
   if (speedMs === null) return NO_RUNS;
-  let fast: TrackPoint | null = null;
-  if (speedMs > FAST_MS)
-    fast = runs.fast ?? (speedIsDerived ? firstFastStep(recent, point) : point);
+  const fast = speedMs > FAST_MS ? (runs.fast ?? point) : null;
   const moving = speedMs > MOVING_MS ? (runs.moving ?? point) : null;
   const still = speedMs < STILL_MS ? (runs.still ?? point) : null;
   const same = fast === runs.fast && moving === runs.moving && still === runs.still;
   return same ? runs : { fast, moving, still };
 }
 
-/** A derived speed lags by its baseline, so the run began with the first fast step within it. */
-function firstFastStep(recent: Recent, point: TrackPoint): TrackPoint {
-  let start = point;
-  for (const earlier of [...recent].reverse()) {
-    if (earlier === point) continue;
-    if (point.t - earlier.t > SPEED_BASELINE_MS + SECOND_MS) break;
-    const stepMs = ((start.odometerM - earlier.odometerM) * SECOND_MS) / (start.t - earlier.t);
-    if (stepMs < FAST_STEP_MS) break;
-    start = earlier;
-  }
-  return start;
-}
-
 /** What the takeoff and landing rules look at; a `FlightState` has it all. */
 export type RunEvidence = {
   readonly runs: Runs;
+  readonly motion: Motion;
   readonly recent: Recent;
   readonly point: TrackPoint | null;
   readonly sources: { readonly leading: AltitudeSource | null };
 };
 
 /** The takeoff rule: the first point of the run that passes it now, else null. */
-export function takeoffPoint({ runs, recent, point, sources }: RunEvidence): TrackPoint | null {
+export function takeoffPoint(evidence: RunEvidence): TrackPoint | null {
+  const { runs, recent, point, sources } = evidence;
   if (!point) return null;
-  if (runs.fast && lasted(runs.fast, point, TAKEOFF_RUN_MS)) return runs.fast;
+  if (runs.fast) {
+    if (lasted(runs.fast, point, TAKEOFF_RUN_MS)) return runs.fast;
+    const start = spellOfSteps(evidence, point, TAKEOFF_RUN_MS, (ms) => ms > FAST_STEP_MS);
+    if (start && speedBetween(start, point) > FAST_MS) return start;
+  }
   if (!runs.moving || !lasted(runs.moving, point, SLOW_TAKEOFF_RUN_MS)) return null;
   const start = pointAt(recent, point.t - SLOW_TAKEOFF_RUN_MS) ?? runs.moving;
   const climbMs = Math.abs(climbBetween(start, point, sources.leading) ?? 0);
@@ -78,11 +71,37 @@ export function takeoffPoint({ runs, recent, point, sources }: RunEvidence): Tra
 }
 
 /** The landing rule: the first point of the standstill that passes it now, else null. */
-export function landingPoint({ runs, recent, point, sources }: RunEvidence): TrackPoint | null {
-  if (!point || !runs.still || !lasted(runs.still, point, LANDING_RUN_MS)) return null;
+export function landingPoint(evidence: RunEvidence): TrackPoint | null {
+  const { runs, recent, point, sources } = evidence;
+  if (!point || !runs.still) return null;
+  const stood =
+    lasted(runs.still, point, LANDING_RUN_MS) ||
+    spellOfSteps(evidence, point, LANDING_RUN_MS, (ms) => ms < STILL_MS) !== null;
   const sinceT = point.t - LANDING_RUN_MS;
-  if (!isAltitudeSteady(recent, sources.leading, sinceT)) return null;
+  if (!stood || !isAltitudeSteady(recent, sources.leading, sinceT)) return null;
   return pointAt(recent, sinceT) ?? runs.still;
+}
+
+/**
+ * A derived speed lags by some seconds. This finds a whole spell that much sooner, when each of
+ * its single steps agrees, and gives its first point.
+ */
+function spellOfSteps(
+  { motion, recent }: RunEvidence,
+  point: TrackPoint,
+  durationMs: number,
+  agrees: (speedMs: number) => boolean,
+): TrackPoint | null {
+  if (!motion.speedIsDerived) return null;
+  let later = point;
+  for (let index = recent.length - 1; index >= 0; index--) {
+    const earlier = recent[index];
+    if (!earlier || earlier.t === later.t) continue;
+    if (later.t - earlier.t > LONGEST_STEP_MS || !agrees(speedBetween(earlier, later))) return null;
+    if (lasted(earlier, point, durationMs)) return earlier;
+    later = earlier;
+  }
+  return null;
 }
 
 function lasted(from: TrackPoint, to: TrackPoint, durationMs: number): boolean {

@@ -6,8 +6,16 @@ import type { Fix } from "../track/fix";
 import { qnhInputSchema } from "./qnh";
 import { segmentMarkSchema } from "./segments";
 
+/** The pilot began the recording by hand, so its track starts no later than this. */
+const startNowSchema = z.object({ kind: z.literal("startNow"), t: z.number() });
+
 /** What the pilot tells the tracker. It is stored with the fixes. */
-export const pilotInputSchema = z.union([qnhInputSchema, segmentMarkSchema, courseInputSchema]);
+export const pilotInputSchema = z.union([
+  qnhInputSchema,
+  segmentMarkSchema,
+  startNowSchema,
+  courseInputSchema,
+]);
 export type PilotInput = z.infer<typeof pilotInputSchema>;
 
 export type { PressureSample };

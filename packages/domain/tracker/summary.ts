@@ -24,8 +24,6 @@ export type TrackedRecording = {
 
 export type TrackOptions = {
   readonly env?: TrackerEnvironment;
-  /** When the pilot started the recording by hand. */
-  readonly startedT?: number;
   /** Called after each of the cleaned `samples`. */
   readonly observe?: (
     state: TrackerState,
@@ -65,7 +63,8 @@ export function* trackInSlices(
     yield from / samples.length;
     state = trackSlice(state, samples, from, options);
   }
-  return { fixes, samples, state, summary: summarise(state, fixes, sources, options.startedT) };
+  const startedT = samples.find((sample) => sample.kind === "startNow")?.t;
+  return { fixes, samples, state, summary: summarise(state, fixes, sources, startedT) };
 }
 
 function trackSlice(

@@ -57,6 +57,8 @@ export function stepTracker(
       next.phase = markSegment(state.phase, sample);
       next.totals = recordingTotals(next.phase, state.tally);
       break;
+    case "startNow":
+      break;
     default:
       next.course = stepCourse(state.course, state, sample, events, env);
   }

@@ -1,5 +1,4 @@
 import { SECOND_MS } from "../time/durations";
-import type { Motion } from "./motion";
 import { isAltitudeSteady } from "./recent";
 import type { RunEvidence } from "./runs";
 
@@ -40,7 +39,7 @@ const LONGEST_STEP_SEC = 10;
 
 export function stepTravelSigns(
   signs: TravelSigns,
-  flight: RunEvidence & { readonly motion: Motion },
+  flight: RunEvidence,
   averageClimbMs: number | null,
   aboveGroundM: number | null,
 ): TravelSigns {

@@ -1,5 +1,10 @@
-import { type ClimbFilter, startClimbFilter, stepClimbFilter } from "../altitude/climbFilter";
-import { altitudeOn, type Sources } from "../altitude/sourceHealth";
+import {
+  type ClimbFilter,
+  isSurprising,
+  startClimbFilter,
+  stepClimbFilter,
+} from "../altitude/climbFilter";
+import { altitudeOn } from "../altitude/sourceHealth";
 import type { AltitudeSource } from "../altitude/sourceRules";
 import { MINUTE_MS, SECOND_MS } from "../time/durations";
 import { climbBetween, type Recent, type TrackPoint } from "./recent";
@@ -34,20 +39,18 @@ const FLATTEST_GLIDE = 99;
 
 export function stepVario(
   vario: Vario,
-  sources: Sources,
+  source: AltitudeSource | null,
   recent: Recent,
   point: TrackPoint,
   leaped: boolean,
 ): Vario {
-  const source = sources.leading;
   if (source === null) return NO_VARIO;
   const alt = altitudeOn(point, source);
   if (alt === null) return vario;
   const { t } = point;
   const noise = NOISE_VARIANCE[source];
-  const shifted = (source === "baro" ? sources.baro : sources.gnss).spikes.shiftedT === t;
   const last = vario.filter && t - vario.filter.t <= RESTART_AFTER_MS ? vario.filter : null;
-  if (!last || source !== vario.source || shifted || leaped) {
+  if (!last || source !== vario.source || isSurprising(last, t, alt) || leaped) {
     const filter = startClimbFilter(t, alt, last?.climbMs ?? 0, noise);
     const { climbMs } = filter;
     return { source, climbMs, averageMs: null, glideRatio: null, sinceT: t, filter };
