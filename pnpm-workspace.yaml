@@ -8,3 +8,5 @@ onlyBuiltDependencies:
   - esbuild
 overrides:
   "drizzle-orm>expo-sqlite": "-"
+patchedDependencies:
+  expo-sensors@57.0.3: patches/expo-sensors@57.0.3.patch
