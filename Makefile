@@ -20,7 +20,7 @@ build: dist/glider.mjs dist/web/index.html
 test: lint unit native e2e
 
 lint: $(INSTALLED)
-	biome ci .
+	biome ci --error-on-warnings .
 	tsc
 	tsc -p apps/mobile
 	knip

@@ -21,7 +21,8 @@ export async function createApp(services: Services, webRoot?: string): Promise<R
   routes.onError(errorReply(services.logger));
   routes.notFound((c) => c.json({ message: "There is nothing at this address." }, 404));
   // Any origin may call: sign-in is a bearer token, never a cookie.
-  routes.use(cors({ exposeHeaders: ["ETag", "Retry-After"], maxAge: 86_400 }));
+  const allowOrigins = cors({ exposeHeaders: ["ETag", "Retry-After"], maxAge: 86_400 });
+  routes.use((c, next) => (c.req.header("Origin") ? allowOrigins(c, next) : next()));
   routes.get("/health", (c) => c.json({ status: "ok" }));
   for (const feature of features) routes.route("/", feature.routes);
   if (webRoot) routes.route("/", webApp(webRoot));

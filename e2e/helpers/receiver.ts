@@ -1,3 +1,4 @@
+import { loadGeoid } from "@packages/domain/geo/geoid";
 import type { Fix } from "@packages/domain/track/fix";
 import type { Page } from "@playwright/test";
 
@@ -25,17 +26,23 @@ export async function installReceiver(page: Page): Promise<void> {
 }
 
 export async function sendFixes(page: Page, fixes: readonly ReceiverFix[]): Promise<void> {
+  // Browsers give heights above the ellipsoid.
+  const toGnssAltitude = await loadGeoid();
+  const readings = fixes.map(({ gnssAlt = null, ...fix }) => ({
+    ...fix,
+    altitude: gnssAlt === null ? null : gnssAlt - Number(toGnssAltitude(fix.lat, fix.lon, 0)),
+  }));
   await page.waitForFunction(() => locationWatches.size > 0);
   await page.evaluate((json) => {
-    for (const { t, lat, lon, gnssAlt = null, speed = null, heading = null } of JSON.parse(json)) {
+    for (const { t, lat, lon, altitude, speed = null, heading = null } of JSON.parse(json)) {
       const position = {
         timestamp: t,
         coords: {
           latitude: lat,
           longitude: lon,
           accuracy: 4,
-          altitude: gnssAlt,
-          altitudeAccuracy: gnssAlt === null ? null : 5,
+          altitude,
+          altitudeAccuracy: altitude === null ? null : 5,
           speed,
           heading,
           toJSON: () => {},
@@ -44,7 +51,7 @@ export async function sendFixes(page: Page, fixes: readonly ReceiverFix[]): Prom
       };
       for (const onPosition of locationWatches.values()) onPosition(position);
     }
-  }, JSON.stringify(fixes));
+  }, JSON.stringify(readings));
 }
 
 export function isReceiverOn(page: Page): Promise<boolean> {

@@ -18,10 +18,13 @@ export function validate<Target extends keyof ValidationTargets, Schema extends 
 }
 
 export function limitBody(maxBytes: number): MiddlewareHandler {
-  return bodyLimit({
+  const counted = bodyLimit({
     maxSize: maxBytes,
     onError: () => {
       throw new HTTPException(413, { message: `The body is over ${maxBytes} bytes.` });
     },
   });
+  // Counting builds a stream for the body. Node holds a request to its declared length anyway.
+  return (c, next) =>
+    Number(c.req.header("Content-Length")) <= maxBytes ? next() : counted(c, next);
 }

@@ -1,6 +1,7 @@
 import type { SqliteConnection, SqlValue } from "@packages/platform/sqlite";
 
 import { migrate } from "./migrate";
+import { createTurns } from "./turns";
 
 export type Sql = {
   /** Resolves to the number of rows changed. */
@@ -10,7 +11,6 @@ export type Sql = {
 };
 
 let attached: SqliteConnection | null = null;
-let lastJob: Promise<unknown> = Promise.resolve();
 
 function connection(): SqliteConnection {
   if (!attached) throw new Error("The database is not open.");
@@ -25,11 +25,7 @@ const direct: Sql = {
 };
 
 /** There is one connection, so a statement sent during a transaction would be rolled back with it. */
-function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-  const result = lastJob.then(job);
-  lastJob = result.catch(() => {});
-  return result;
-}
+const inTurn = createTurns();
 
 async function atomically<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
   await connection().execAsync("BEGIN");

@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import { Portal } from "react-native-paper";
 
 import { Contained } from "@/components/common/Contained";
-import { AfterFlight } from "@/components/fly/AfterFlight";
+import { RecordingFlow } from "@/components/fly/RecordingFlow";
 import { StorageFaultPage } from "@/components/root/StorageFaultPage";
 import type { StorageFault } from "@/components/root/useStartup";
 import { useColors, useScheme } from "@/theme/theme";
@@ -63,7 +63,7 @@ export function RootNavigator({ storageFault }: { storageFault: StorageFault | n
             />
           ))}
         </Stack.Navigator>
-        {!storageFault && <AfterFlight />}
+        {!storageFault && <RecordingFlow />}
       </Portal.Host>
     </NavigationContainer>
   );

@@ -15,6 +15,8 @@ type Props = {
   subtitle?: string;
   /** A Home tab: a larger title, no Back, and the tab bar below. */
   tab?: boolean;
+  /** Like a tab, with nothing to go back to, but with no tab bar either. */
+  alone?: boolean;
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
   /** False when the content is a list or a map that fills the page itself. */
@@ -28,16 +30,9 @@ type Props = {
 /** The classes of a page's column, for a list that scrolls by itself. */
 export const PAGE_COLUMN = "w-full max-w-2xl grow self-center px-4 pt-2 pb-6";
 
-export function Page({
-  title,
-  subtitle,
-  tab,
-  actions,
-  scroll = true,
-  footer,
-  children,
-  testID,
-}: Props) {
+export function Page(props: Props) {
+  const { title, subtitle, tab, alone, actions, scroll = true, footer, children, testID } = props;
+  const first = tab || alone;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, left, right, bottom } = useSafeAreaInsets();
@@ -56,10 +51,10 @@ export function Page({
       <View
         className={cn(
           "min-h-14 flex-row items-center pr-1",
-          tab && "w-full max-w-2xl self-center pl-5",
+          first && "w-full max-w-2xl self-center pl-5",
         )}
       >
-        {!tab && (
+        {!first && (
           <IconButton
             icon={ChevronLeft}
             label={t("back")}
@@ -74,7 +69,7 @@ export function Page({
             variant="title"
             role="heading"
             numberOfLines={subtitle ? 1 : 2}
-            className={cn(tab && "text-2xl")}
+            className={cn(first && "text-2xl")}
           >
             {title}
           </Text>

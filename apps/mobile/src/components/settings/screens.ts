@@ -1,7 +1,8 @@
 import type { Screens } from "@/navigation/screen";
+import { LanguagePage } from "./LanguagePage";
 
 export type SettingsRoutes = { Language: undefined };
 
 export const settingsScreens: Screens<SettingsRoutes> = {
-  Language: { page: () => null, path: "language" },
+  Language: { page: LanguagePage, path: "language" },
 };

@@ -1,0 +1,62 @@
+import { execFileSync } from "node:child_process";
+import { fileURLToPath } from "node:url";
+
+import { beforeAll, expect, test } from "vitest";
+
+let infoPlist;
+let manifest;
+
+beforeAll(() => {
+  const config = execFileSync(
+    "node_modules/.bin/expo",
+    ["config", "--type", "introspect", "--json"],
+    {
+      cwd: fileURLToPath(new URL(".", import.meta.url)),
+      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    },
+  );
+  const { ios, android } = JSON.parse(String(config))._internal.modResults;
+  infoPlist = ios.infoPlist;
+  manifest = android.manifest.manifest;
+});
+
+function androidPermissions() {
+  return manifest["uses-permission"]
+    .filter(({ $ }) => $["tools:node"] !== "remove")
+    .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
+}
+
+test("iOS may record, sound and hear Bluetooth with the screen off", () => {
+  expect(infoPlist.UIBackgroundModes).toEqual(
+    expect.arrayContaining(["location", "audio", "bluetooth-central"]),
+  );
+  expect(infoPlist.NSSupportsLiveActivities).toBe(true);
+});
+
+test.each([
+  "NSLocationWhenInUseUsageDescription",
+  "NSMotionUsageDescription",
+  "NSBluetoothAlwaysUsageDescription",
+  "NSCameraUsageDescription",
+  "NSMicrophoneUsageDescription",
+])("iOS tells the pilot why it asks: %s", (key) => {
+  expect(infoPlist[key]).toMatch(/^Glider /);
+});
+
+test("Android may record from a foreground service", () => {
+  expect(androidPermissions()).toEqual(
+    expect.arrayContaining([
+      "ACCESS_FINE_LOCATION",
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_LOCATION",
+      "RECEIVE_BOOT_COMPLETED",
+      "BLUETOOTH_SCAN",
+      "BLUETOOTH_CONNECT",
+    ]),
+  );
+});
+
+test("Android is asked for neither location at all times nor drawing over other apps", () => {
+  expect(androidPermissions()).not.toContain("ACCESS_BACKGROUND_LOCATION");
+  expect(androidPermissions()).not.toContain("SYSTEM_ALERT_WINDOW");
+});

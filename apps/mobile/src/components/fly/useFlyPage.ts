@@ -1,0 +1,26 @@
+import type { RecordingKind } from "@packages/domain/track/recordingKind";
+import { useNavigation } from "@react-navigation/native";
+import { useDispatch } from "react-redux";
+
+import { location } from "@/platform/location";
+import { useAppSelector } from "@/store/hooks";
+import { armRequested } from "@/store/recording/recordingSlice";
+import { useReadiness } from "./useReadiness";
+
+export function useFlyPage() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { readiness, recheck } = useReadiness();
+  const open = useAppSelector((state) => state.recording.flight);
+
+  async function start(kind: RecordingKind): Promise<void> {
+    if ((await location.access()) === "unasked") await location.requestAccess();
+    const access = await location.access();
+    if (access !== "granted" && access !== "approximate") return recheck();
+    if (kind === "hikefly") navigation.navigate("HikeStart");
+    else dispatch(armRequested({ kind }));
+  }
+
+  const blocked = readiness?.access === "denied" || readiness?.access === "off";
+  return { readiness, recheck, open, blocked, start };
+}

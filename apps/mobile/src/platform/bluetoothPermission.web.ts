@@ -1,0 +1,2 @@
+/** A browser has nothing to ask for. */
+export const requestBluetoothPermission: (() => Promise<boolean>) | null = null;

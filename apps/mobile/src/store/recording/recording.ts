@@ -1,0 +1,104 @@
+import type { Flight } from "@packages/domain/track/flight";
+import type { PressureSample, StoredSample } from "@packages/domain/tracker/samples";
+import { initialTracker, stepTracker, type TrackerEvent } from "@packages/domain/tracker/tracker";
+import { EMPTY_TRAIL, extendTrail } from "@packages/domain/tracker/trail";
+import type { UnknownAction } from "@reduxjs/toolkit";
+
+import { asStored } from "./asStored";
+import { hazardEnvironment } from "./hazardEnvironment";
+import { createJournal } from "./journal";
+import {
+  flightBegan,
+  pressureTracked,
+  sampleTracked,
+  storageChanged,
+  type UntimedInput,
+} from "./recordingSlice";
+
+export type Recording = ReturnType<typeof openRecording>;
+
+type Options = {
+  flight: Flight;
+  /** What a recording that is being continued has stored already. */
+  earlier?: { samples: readonly StoredSample[]; nextSeq: number };
+  dispatch: (action: UnknownAction) => void;
+  now: () => number;
+};
+
+/** One open recording: it tracks each sample, announces it, and queues it for storage. */
+export function openRecording({ earlier, dispatch, now, ...options }: Options) {
+  let { flight } = options;
+  const journal = createJournal(flight, earlier?.nextSeq ?? 0);
+  let tracker = initialTracker(flight.kind);
+  let trail = EMPTY_TRAIL;
+  let storageFailing = false;
+  let receiverAheadMs = earlier ? 0 : flight.startedAt - now();
+
+  for (const sample of earlier?.samples ?? []) {
+    tracker = stepTracker(tracker, sample).state;
+    trail = extendTrail(trail, tracker);
+  }
+
+  function update(change: Partial<Flight>): void {
+    flight = { ...flight, ...change };
+    journal.update(flight);
+  }
+
+  function begin(startedAt: number): void {
+    if (flight.state !== "armed") return;
+    update({ state: "recording", startedAt });
+    dispatch(flightBegan(flight));
+  }
+
+  /** A fault in the tracker costs this sample's readings, never its place in storage. */
+  function step(sample: StoredSample): TrackerEvent[] {
+    try {
+      const { state, events } = stepTracker(tracker, sample, hazardEnvironment());
+      tracker = state;
+      trail = extendTrail(trail, tracker);
+      return events;
+    } catch (error) {
+      console.error(error);
+      return [];
+    }
+  }
+
+  function track(given: StoredSample): TrackerEvent[] {
+    const sample = given.kind === "fix" ? asStored(given) : given;
+    const events = step(sample);
+    journal.add({ sample, mode: sample.kind === "fix" ? tracker.phase.mode : null });
+    if (sample.kind === "fix" && tracker.fix?.t === sample.t) receiverAheadMs = sample.t - now();
+    const takeoff = events.find(({ type }) => type === "takeoff");
+    if (takeoff) begin(takeoff.t);
+    dispatch(sampleTracked({ flight, sample, tracker, trail, events }));
+    return events;
+  }
+
+  const receiverNow = () => Math.round(now() + receiverAheadMs);
+
+  return {
+    snapshot: () => ({ flight, tracker, trail }),
+    update,
+    track,
+    trackInput: (input: UntimedInput) => track({ ...input, t: receiverNow() }),
+
+    trackPressure(sample: PressureSample): void {
+      tracker = stepTracker(tracker, sample).state;
+      dispatch(pressureTracked({ tracker }));
+    },
+
+    startNow(): void {
+      if (flight.state !== "armed") return;
+      const t = receiverNow();
+      begin(t);
+    },
+
+    /** Whether everything so far is stored. */
+    async flush(): Promise<boolean> {
+      const stored = await journal.flush();
+      if (storageFailing === stored) dispatch(storageChanged({ failing: !stored }));
+      storageFailing = !stored;
+      return stored;
+    },
+  };
+}

@@ -1,0 +1,15 @@
+export const flyIds = {
+  flight: "fly.flight",
+  hikefly: "fly.hikefly",
+  session: "fly.session",
+  backToCockpit: "fly.backToCockpit",
+  weather: "fly.weather",
+  liveMap: "fly.liveMap",
+  check: (name: string) => `fly.check.${name}`,
+  practice: "fly.practice",
+  practiceSpeed: "practice.speed",
+  practiceStart: "practice.start",
+  practiceFile: "practice.file",
+  keepTrack: "end.keep",
+  discardTrack: "end.discard",
+};

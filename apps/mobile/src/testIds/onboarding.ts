@@ -1,0 +1,7 @@
+export const onboardingIds = {
+  skip: "onboarding.skip",
+  back: "onboarding.back",
+  next: "onboarding.next",
+  location: "onboarding.location",
+  bluetooth: "onboarding.bluetooth",
+};
