@@ -29,7 +29,15 @@ const boxSchema = z
   .refine(([, south, , north]) => south <= north, "South must not be greater than north.");
 
 export const windQuerySchema = z.object({ bbox: boxSchema });
-export const windReplySchema = z.array(windStationSchema);
+
+/** Skips what it cannot read, so that a newer server's further provider breaks no older app. */
+function knownItems<Item>(schema: z.ZodType<Item>) {
+  return z
+    .array(z.unknown())
+    .transform((items) => items.flatMap((item) => schema.safeParse(item).data ?? []));
+}
+
+export const windReplySchema = knownItems(windStationSchema);
 
 export const windHistoryQuerySchema = z.object({
   hours: z.coerce.number().positive().max(HISTORY_HOURS).default(HISTORY_HOURS),
@@ -45,4 +53,4 @@ const feedHealthSchema = z.object({
   lastError: z.object({ at: z.iso.datetime(), message: z.string() }).nullable(),
 });
 export type FeedHealth = z.infer<typeof feedHealthSchema>;
-export const feedHealthReplySchema = z.array(feedHealthSchema);
+export const feedHealthReplySchema = knownItems(feedHealthSchema);

@@ -1,8 +1,16 @@
 import type { Screens } from "@/navigation/screen";
+import { StationPage } from "./StationPage";
+import { WeatherPage } from "./WeatherPage";
+import { WindSettingsPage } from "./WindSettingsPage";
 
-export type WindRoutes = { Weather: undefined; WindSettings: undefined };
+export type WindRoutes = {
+  Weather: undefined;
+  WindStation: { id: string };
+  WindSettings: undefined;
+};
 
 export const windScreens: Screens<WindRoutes> = {
-  Weather: { page: () => null, path: "weather" },
-  WindSettings: { page: () => null, path: "wind-warning" },
+  Weather: { page: WeatherPage, path: "weather" },
+  WindStation: { page: StationPage, path: "weather/:id" },
+  WindSettings: { page: WindSettingsPage, path: "wind-warning" },
 };

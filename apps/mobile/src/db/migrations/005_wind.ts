@@ -1,1 +1,6 @@
-export const windTables = "";
+export const windTables = `
+CREATE TABLE wind_stations (
+  id TEXT PRIMARY KEY,
+  json TEXT NOT NULL
+) WITHOUT ROWID;
+`;

@@ -1,4 +1,6 @@
-import type { Saga } from "redux-saga";
+import { watchGusts } from "./gustSaga";
+import { refreshWind } from "./refreshSaga";
+import { windSlice } from "./windSlice";
 
-export const windReducers = {};
-export const windSagas: Saga[] = [];
+export const windReducers = { wind: windSlice.reducer };
+export const windSagas = [refreshWind, watchGusts];

@@ -1,0 +1,84 @@
+import { PROVIDERS } from "@packages/domain/wind/providers";
+import { type ProviderId, providerIdSchema, type WindStation } from "@packages/domain/wind/station";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking, Pressable, View } from "react-native";
+
+import { joined } from "@/format/windWording";
+import { useFormat } from "@/hooks/useFormat";
+import { windIds } from "@/testIds/wind";
+import { useColors } from "@/theme/theme";
+import { Button } from "../common/Button";
+import { Row } from "../common/Row";
+import { Sheet } from "../common/Sheet";
+import { Text } from "../common/Text";
+import type { Trouble } from "./useProviderTroubles";
+import type { Wind } from "./useWind";
+
+/** The credit that the provider asks for, linked to its site and its licence. */
+export function Credit({ provider, detail }: { provider: ProviderId; detail?: string }) {
+  const colors = useColors();
+  const { credit, website, licence } = PROVIDERS[provider];
+  return (
+    <View className="flex-row items-center">
+      <Row
+        className="flex-1"
+        title={credit}
+        detail={detail}
+        trailing={<ExternalLink size={18} color={colors.muted} />}
+        onPress={() => Linking.openURL(website)}
+      />
+      {licence && (
+        <Button
+          variant="quiet"
+          className="px-2"
+          label={licence.name}
+          onPress={() => Linking.openURL(licence.url)}
+        />
+      )}
+    </View>
+  );
+}
+
+type Props = { stations: WindStation[]; wind: Wind; troubles: Trouble[] };
+
+/** Names the providers of the stations in view, and opens their full credits. */
+export function SourcesLine({ stations, wind: { answer, now }, troubles }: Props) {
+  const { t } = useTranslation("wind");
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+  const names = providerIdSchema.options
+    .filter((id) => stations.some(({ provider }) => provider === id))
+    .map((id) => PROVIDERS[id].name);
+  if (names.length === 0) return null;
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        testID={windIds.sources}
+        onPress={() => setOpen(true)}
+        className="min-h-11 justify-center border-line border-t px-4 py-1 active:opacity-60"
+      >
+        <Text variant="caption" className="text-center text-xs">
+          {joined(
+            t("sourceList", { names: names.join(", ") }),
+            answer && !answer.fault && t("updated", { age: format.age(now - answer.at) }),
+          )}
+        </Text>
+      </Pressable>
+      {open && (
+        <Sheet title={t("sources")} onClose={() => setOpen(false)}>
+          {providerIdSchema.options.map((id) => (
+            <Credit
+              key={id}
+              provider={id}
+              detail={troubles.find(({ provider }) => provider === id)?.text}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

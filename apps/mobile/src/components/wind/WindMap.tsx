@@ -1,0 +1,73 @@
+import type { LatLon } from "@packages/domain/geo/sphere";
+import { STRENGTHS } from "@packages/domain/wind/conditions";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { joined, windSpeed } from "@/format/windWording";
+import { useFormat } from "@/hooks/useFormat";
+import { windIds } from "@/testIds/wind";
+import { WIND_ARROW_COLOR, WIND_COLORS } from "@/theme/wind";
+import { Banner } from "../common/Banner";
+import { Text } from "../common/Text";
+import { MapMarker } from "../map/MapMarker";
+import { MapView } from "../map/MapView";
+import { SourcesLine } from "./Sources";
+import { StationLayer } from "./StationLayer";
+import { useWindMap } from "./useWindMap";
+import { WindBanner } from "./WindStatus";
+
+function Legend() {
+  const { t } = useTranslation("wind");
+  const format = useFormat();
+  return (
+    <View className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-1 px-4 py-1.5">
+      <View className="flex-row overflow-hidden rounded-md">
+        {STRENGTHS.map(({ name }, index) => (
+          <Text
+            key={name}
+            className="w-10 text-center font-semibold text-xs leading-5"
+            style={{ backgroundColor: WIND_COLORS[name], color: WIND_ARROW_COLOR }}
+          >
+            {`${windSpeed(format, STRENGTHS[index - 1]?.belowKmh ?? 0).value}+`}
+          </Text>
+        ))}
+      </View>
+      <Text variant="caption" className="text-xs">
+        {joined(`${t("mean")}/${t("gust")}`, format.unitLabel(format.units.speed), t("arrowHint"))}
+      </Text>
+    </View>
+  );
+}
+
+export function WindMap({ position }: { position: LatLon | null }) {
+  const { t } = useTranslation("wind");
+  const map = useWindMap(position);
+  const { wind, troubles, inView } = map;
+  const isEmpty = wind.answer?.fault === null && inView.length === 0;
+
+  return (
+    <>
+      <View className="mt-2 flex-1">
+        <MapView
+          testID={windIds.map}
+          camera={map.camera}
+          onRegionChange={map.setRegion}
+          onPress={map.openStation}
+        >
+          <StationLayer pressable placed={map.placed} labelled={map.labelled} now={wind.now} />
+          {position && (
+            <MapMarker position={position}>
+              <View className="h-4 w-4 rounded-full border-2 border-halo bg-gnss" />
+            </MapMarker>
+          )}
+        </MapView>
+        <View pointerEvents="none" className="absolute top-0 left-0 w-full max-w-sm gap-2 p-2">
+          <WindBanner wind={wind} troubles={troubles} />
+          {isEmpty && <Banner text={t("noStations")} />}
+        </View>
+      </View>
+      <Legend />
+      <SourcesLine stations={inView} wind={wind} troubles={troubles} />
+    </>
+  );
+}
