@@ -28,7 +28,10 @@ jest.mock("expo-audio", () => ({
   createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() })),
   setAudioModeAsync: jest.fn(),
 }));
-jest.mock("expo-sensors", () => ({ Barometer: require("expo-sensors/build/Barometer").default }));
+jest.mock("expo-sensors", () => ({
+  Barometer: require("expo-sensors/build/Barometer").default,
+  Pedometer: { requestPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+}));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { LOW: 4, HIGH: 6 },
   getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),

@@ -64,7 +64,7 @@ export function Page(props: Props) {
             }
           />
         )}
-        <View className="flex-1">
+        <View className="flex-1 py-2">
           <Text
             variant="title"
             role="heading"

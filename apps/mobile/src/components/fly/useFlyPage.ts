@@ -1,5 +1,8 @@
+import { loadGeoid } from "@packages/domain/geo/geoid";
 import type { RecordingKind } from "@packages/domain/track/recordingKind";
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { Platform } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { location } from "@/platform/location";
@@ -12,6 +15,11 @@ export function useFlyPage() {
   const navigation = useNavigation();
   const { readiness, recheck } = useReadiness();
   const open = useAppSelector((state) => state.recording.flight);
+
+  useEffect(() => {
+    // A phone has the geoid's grid built in. A browser fetches it while there is still a network.
+    if (Platform.OS === "web") loadGeoid().catch(() => {});
+  }, []);
 
   async function start(kind: RecordingKind): Promise<void> {
     if ((await location.access()) === "unasked") await location.requestAccess();

@@ -23,7 +23,7 @@ const formSchema = z.object({
     .transform(tidied)
     .pipe(
       z
-        .url({ protocol: /^https?$/ })
+        .url({ protocol: /^https?$/, hostname: /^[\w.:[\]-]+$/ })
         .max(200)
         .nullable(),
     ),

@@ -1,16 +1,14 @@
 import { flightIdSchema } from "@packages/domain/track/ids";
-import type { BarometerAccess } from "@packages/platform/barometer";
-import { createAction, type UnknownAction } from "@reduxjs/toolkit";
+import type { UnknownAction } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
 import { buffers, channel } from "redux-saga";
 
+import { barometer } from "@/platform/barometer";
 import { location } from "@/platform/location";
 import { heldWork } from "./holdAwake";
 import { createRecorder } from "./recorder";
+import { barometerStarted, locationChanged } from "./recordingSlice";
 import { createSensors } from "./sensors";
-
-export const barometerStarted = createAction<BarometerAccess>("recording/barometerStarted");
-export const locationChanged = createAction<{ working: boolean }>("recording/locationChanged");
 
 /** What the recorder announces, on its way to the store. */
 export const recorderActions = channel<UnknownAction>(buffers.expanding());
@@ -18,7 +16,7 @@ const dispatch = recorderActions.put;
 
 export const sensors = createSensors({
   location,
-  barometer: { start: async () => "unavailable", stop() {} },
+  barometer,
   onPressure: (sample) => recorder.receivePressure(sample),
   onBarometer: (access) => dispatch(barometerStarted(access)),
   onLocation: (working) => dispatch(locationChanged({ working })),

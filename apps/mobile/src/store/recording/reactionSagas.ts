@@ -5,9 +5,15 @@ import { system } from "@/platform/system";
 import { flightRepository } from "@/repositories/flightRepository";
 import { type Alert, alertDismissed, alertRaised, noticeShown } from "../alerts/alertsSlice";
 import { holdAwake } from "./holdAwake";
-import { locationChanged, recorder } from "./phoneRecorder";
+import { recorder } from "./phoneRecorder";
 import { justEndedPreference, screenOnPreference } from "./recordingPreferences";
-import { recordingClosed, recordingOpened, sampleTracked, storageChanged } from "./recordingSlice";
+import {
+  locationChanged,
+  recordingClosed,
+  recordingOpened,
+  sampleTracked,
+  storageChanged,
+} from "./recordingSlice";
 
 const STORAGE_RETRY_MS = 3000;
 

@@ -156,7 +156,10 @@ export function createRecorder({ sensors, dispatch, now, newId }: Dependencies) 
           : finish("ended");
       }),
 
-    endArmed: (keep: boolean) => inTurn(() => finish(keep ? "ended" : "discarded")),
+    endArmed: (keep: boolean) =>
+      inTurn(async () => {
+        if (open?.snapshot().flight.state === "armed") await finish(keep ? "ended" : "discarded");
+      }),
 
     /** Another try at what a full disk refused. */
     retryStorage: () =>

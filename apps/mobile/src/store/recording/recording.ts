@@ -91,6 +91,7 @@ export function openRecording({ earlier, dispatch, now, ...options }: Options) {
       if (flight.state !== "armed") return;
       const t = receiverNow();
       begin(t);
+      track({ kind: "startNow", t });
     },
 
     /** Whether everything so far is stored. */

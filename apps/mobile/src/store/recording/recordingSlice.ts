@@ -8,6 +8,7 @@ import {
   type TrackerState,
 } from "@packages/domain/tracker/tracker";
 import { EMPTY_TRAIL, type Trail } from "@packages/domain/tracker/trail";
+import type { BarometerAccess } from "@packages/platform/barometer";
 import { createAction, type UnknownAction } from "@reduxjs/toolkit";
 
 type Untimed<Input> = Input extends unknown ? Omit<Input, "t"> : never;
@@ -42,6 +43,8 @@ export const sampleTracked = createAction<
 export const pressureTracked = createAction<{ tracker: TrackerState }>("recording/pressureTracked");
 export const flightBegan = createAction<Flight>("recording/flightBegan");
 export const storageChanged = createAction<{ failing: boolean }>("recording/storageChanged");
+export const barometerStarted = createAction<BarometerAccess>("recording/barometerStarted");
+export const locationChanged = createAction<{ working: boolean }>("recording/locationChanged");
 export const recoveryEnded = createAction("recording/recoveryEnded");
 
 /** `discarded` and `empty` leave no flight behind; `abandoned` was found open long after its last fix. */

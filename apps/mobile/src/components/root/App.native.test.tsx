@@ -1,0 +1,104 @@
+import { scriptedTrack } from "@packages/domain/testing/scriptedTrack";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import * as Location from "expo-location";
+import { defineTask } from "expo-task-manager";
+import { Profiler } from "react";
+import { AppState, Linking } from "react-native";
+
+import { flightRepository } from "@/repositories/flightRepository";
+import { listenForFixes } from "@/store/recording/phoneRecorder";
+import { startStore, store } from "@/store/store";
+import { App } from "./App";
+
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  useFonts: () => [true, null],
+}));
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-location", () => ({
+  ...jest.requireActual("expo-location"),
+  startLocationUpdatesAsync: jest.fn(),
+  stopLocationUpdatesAsync: jest.fn(),
+  hasStartedLocationUpdatesAsync: jest.fn(async () => true),
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  getForegroundPermissionsAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(async () => ({ remove() {} })),
+}));
+
+const PATIENT = { timeout: 30_000 };
+
+const appStateListeners = new Set();
+AppState.addEventListener = (_type, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+};
+
+function setAppState(state) {
+  AppState.currentState = state;
+  return act(async () => {
+    for (const listener of [...appStateListeners]) listener(state);
+  });
+}
+
+function deliver(fixes) {
+  const locations = fixes.map(({ t, lat, lon, gnssAlt, speed, heading }) => ({
+    timestamp: t,
+    coords: {
+      latitude: lat,
+      longitude: lon,
+      altitude: gnssAlt,
+      accuracy: 4,
+      altitudeAccuracy: 6,
+      speed,
+      heading,
+    },
+  }));
+  return act(() => defineTask.mock.lastCall[1]({ data: { locations }, error: null }));
+}
+
+const press = async (testId) => fireEvent.press(await screen.findByTestId(testId, {}, PATIENT));
+
+test("the whole app starts, blocks Fly without location, and records with the screen off", async () => {
+  const onRender = jest.fn();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  listenForFixes(startStore);
+  render(
+    <Profiler id="app" onRender={onRender}>
+      <App />
+    </Profiler>,
+  );
+  await press("onboarding.skip");
+  fireEvent.press(await screen.findByText("Open settings", {}, PATIENT));
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(screen.getByTestId("fly.flight")).toBeDisabled();
+
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  await setAppState("active");
+  await press("fly.flight");
+  await waitFor(() => expect(Location.startLocationUpdatesAsync).toHaveBeenCalled(), PATIENT);
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  await screen.findByTestId("cockpit.menu", {}, PATIENT);
+
+  await setAppState("background");
+  onRender.mockClear();
+  const fixes = scriptedTrack([{ sec: 60, kmh: 35 }], { startT: Date.now() - 60_000 });
+  await deliver(fixes);
+  const { id } = store.getState().recording.flight;
+  expect((await flightRepository.find(id)).state).toBe("recording");
+  expect(await flightRepository.samplesOf(id)).toHaveLength(fixes.length);
+  expect(onRender).not.toHaveBeenCalled();
+
+  await setAppState("active");
+  await screen.findByTestId("cockpit.recording", {}, PATIENT);
+  Location.stopLocationUpdatesAsync.mockClear();
+  await press("cockpit.menu");
+  await press("menu.end");
+  await screen.findByTestId("upload.sheet", {}, PATIENT);
+  expect(Location.stopLocationUpdatesAsync).toHaveBeenCalled();
+  expect(deactivateKeepAwake).toHaveBeenCalled();
+}, 240_000);
