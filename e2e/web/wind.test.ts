@@ -47,10 +47,10 @@ test("the recorded replies of four countries reach the list, without location", 
   await openWeather(page);
   await press(page, "wind.openSearch");
   for (const [typed, row] of [
-    ["gutsch", /^Gütsch, Andermatt2286\sm · from SSE.*stale13gust 17$/],
-    ["patscherkofel", /^PATSCHERKOFEL2251\sm · from SSW.*stale19gust 26$/],
-    ["balaguer", /^OS DE BALAGUER520\sm · from S.*reports hourlystale14gust 24$/],
-    ["urslja", /^Uršlja gora1696\sm · from N.*stale5gust 14$/],
+    ["gutsch", /^Gütsch, Andermatt2286\smfrom SSE.*stale13gust 17$/],
+    ["patscherkofel", /^PATSCHERKOFEL2251\smfrom SSW.*stale19gust 26$/],
+    ["balaguer", /^OS DE BALAGUER520\sm · reports hourlyfrom S.*stale14gust 24$/],
+    ["urslja", /^Uršlja gora1696\smfrom N.*stale5gust 14$/],
   ] as const) {
     await page.getByTestId("wind.search").fill(typed);
     await expect(rows(page)).toHaveText([row]);
@@ -78,7 +78,7 @@ test("a favourite stays on top, and offline its reading ages to stale", async ({
   });
   await openWeather(page, { latitude: 46.5123, longitude: 7.9123 });
   await expect(rows(page).first()).toHaveText(
-    /^Launch ridge0\.3\skm · 1950\sm · from W.*rising22gust 36$/,
+    /^Launch ridge0\.3\skm · 1950\smfrom W.*rising22gust 36$/,
   );
   expect(boxes).toEqual(["6,45,9,48"]);
 

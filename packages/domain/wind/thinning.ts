@@ -16,8 +16,8 @@ function project({ lat, lon }: WindStation) {
 }
 
 /**
- * The zoom from which each station has room on a map. Favourites come first, then fresh readings,
- * then the stronger wind, so that zooming out never hides a danger behind a calm.
+ * The zoom from which each station has room on a map. Fresh readings come first, and among them
+ * favourites and then the stronger wind, which is the one that a pilot must not miss.
  */
 export function thinStations(
   stations: WindStation[],
@@ -29,7 +29,7 @@ export function thinStations(
       station,
       minZoom: ALL_FROM_ZOOM,
       ...project(station),
-      tier: (favourites.includes(station.id) ? 2 : 0) + (isStale(station, now) ? 0 : 1),
+      tier: (favourites.includes(station.id) ? 1 : 0) + (isStale(station, now) ? 0 : 2),
     }))
     .sort((a, b) => b.tier - a.tier || peakKmh(b.station) - peakKmh(a.station));
 

@@ -119,7 +119,7 @@ describe("the list", () => {
 });
 
 describe("thinning", () => {
-  it("keeps the favourite, then the fresh, then the stronger of close neighbours", () => {
+  it("keeps the fresh, then the favourite, then the stronger of close neighbours", () => {
     const close = [
       station({ id: "ch-STALE", gust: 90, observedAt: ago(60) }),
       station({ id: "ch-WEAK", lon: 8.51 }),
@@ -128,7 +128,7 @@ describe("thinning", () => {
     const shown = (zoom, favourites = []) =>
       ids(thinStations(close, favourites, NOW).filter(({ minZoom }) => minZoom <= zoom));
     expect(shown(7)).toEqual(["ch-STRONG"]);
-    expect(shown(7, ["ch-WEAK"])).toEqual(["ch-WEAK"]);
+    expect(shown(7, ["ch-WEAK", "ch-STALE"])).toEqual(["ch-WEAK"]);
     expect(shown(12)).toHaveLength(3);
   });
 

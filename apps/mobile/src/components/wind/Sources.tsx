@@ -1,6 +1,5 @@
 import { PROVIDERS } from "@packages/domain/wind/providers";
 import { type ProviderId, providerIdSchema, type WindStation } from "@packages/domain/wind/station";
-import ExternalLink from "lucide-react-native/icons/external-link";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, Pressable, View } from "react-native";
@@ -8,36 +7,36 @@ import { Linking, Pressable, View } from "react-native";
 import { joined } from "@/format/windWording";
 import { useFormat } from "@/hooks/useFormat";
 import { windIds } from "@/testIds/wind";
-import { useColors } from "@/theme/theme";
 import { Button } from "../common/Button";
-import { Row } from "../common/Row";
+import { Card } from "../common/Card";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 import type { Trouble } from "./useProviderTroubles";
 import type { Wind } from "./useWind";
 
+function Link({ label, url }: { label: string; url: string }) {
+  return (
+    <Button
+      variant="quiet"
+      className="min-h-11 px-0 py-0"
+      label={label}
+      onPress={() => Linking.openURL(url)}
+    />
+  );
+}
+
 /** The credit that the provider asks for, linked to its site and its licence. */
 export function Credit({ provider, detail }: { provider: ProviderId; detail?: string }) {
-  const colors = useColors();
   const { credit, website, licence } = PROVIDERS[provider];
   return (
-    <View className="flex-row items-center">
-      <Row
-        className="flex-1"
-        title={credit}
-        detail={detail}
-        trailing={<ExternalLink size={18} color={colors.muted} />}
-        onPress={() => Linking.openURL(website)}
-      />
-      {licence && (
-        <Button
-          variant="quiet"
-          className="px-2"
-          label={licence.name}
-          onPress={() => Linking.openURL(licence.url)}
-        />
-      )}
-    </View>
+    <Card className="pt-3 pb-1">
+      <Text variant="strong">{credit}</Text>
+      {detail ? <Text variant="caption">{detail}</Text> : null}
+      <View className="flex-row flex-wrap justify-between gap-x-4">
+        <Link label={website.replace(/^https:\/\/(www\.)?/, "")} url={website} />
+        {licence && <Link label={licence.name} url={licence.url} />}
+      </View>
+    </Card>
   );
 }
 
@@ -59,7 +58,7 @@ export function SourcesLine({ stations, wind: { answer, now }, troubles }: Props
         role="button"
         testID={windIds.sources}
         onPress={() => setOpen(true)}
-        className="min-h-11 justify-center border-line border-t px-4 py-1 active:opacity-60"
+        className="min-h-11 max-w-full justify-center px-4 py-1 active:opacity-60"
       >
         <Text variant="caption" className="text-center text-xs">
           {joined(

@@ -1,15 +1,14 @@
 import Star from "lucide-react-native/icons/star";
-import StarOff from "lucide-react-native/icons/star-off";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { joined, stationDistance, stationWording } from "@/format/windWording";
 import { useFormat } from "@/hooks/useFormat";
 import { windIds } from "@/testIds/wind";
 import { cn } from "@/theme/cn";
+import { useColors } from "@/theme/theme";
 import { Badge } from "../common/Badge";
 import { Card } from "../common/Card";
-import { IconButton } from "../common/IconButton";
 import { Page } from "../common/Page";
 import { Pending } from "../common/Pending";
 import { Section } from "../common/Section";
@@ -24,6 +23,7 @@ import { NoWind, WindBanner } from "./WindStatus";
 
 export function StationPage() {
   const { t } = useTranslation(["wind", "common"]);
+  const colors = useColors();
   const format = useFormat();
   const page = useStationPage();
   const { station, wind, troubles, readings, hours, isFavourite } = page;
@@ -48,13 +48,15 @@ export function StationPage() {
         stationDistance(format, page.distanceM),
       )}
       actions={
-        <IconButton
-          icon={isFavourite ? StarOff : Star}
-          color={isFavourite ? "accentInk" : "ink"}
-          label={t(isFavourite ? "removeFavourite" : "addFavourite")}
+        <Pressable
+          role="button"
+          aria-label={t(isFavourite ? "removeFavourite" : "addFavourite")}
           testID={windIds.favourite}
           onPress={page.toggleFavourite}
-        />
+          className="p-3.5 active:opacity-50"
+        >
+          <Star size={24} color={colors.ink} fill={isFavourite ? colors.accent : "none"} />
+        </Pressable>
       }
     >
       <WindBanner wind={wind} troubles={troubles} />

@@ -33,16 +33,21 @@ export const StationRow = memo(function StationRow(props: ListedStation & { now:
           {station.name}
         </Text>
         <Text variant="caption" className="text-[13px] leading-[18px]">
-          {joined(stationDistance(format, distanceM), words.height, words.tower, words.direction)}
+          {joined(stationDistance(format, distanceM), words.height, words.tower, words.hourly)}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Text variant="caption" className="text-[13px] leading-[18px]">
-            {joined(words.age, words.trend, words.hourly)}
+            {joined(words.direction, words.age)}
           </Text>
           {words.stale && <Badge label={t("stale")} />}
         </View>
       </View>
-      {!words.stale && <Sparkline recent={station.recent} />}
+      {!words.stale && (
+        <View className="items-center">
+          <Sparkline recent={station.recent} />
+          {words.trend && <Text className="font-semibold text-xs">{words.trend}</Text>}
+        </View>
+      )}
       <View className="min-w-12 items-end">
         <Text tabular className={cn("font-bold text-2xl leading-7", words.stale && "text-muted")}>
           {words.mean.value}

@@ -72,7 +72,9 @@ export function TimeChart({ hours, now, height, levels, testID, children }: Prop
                   y={height - 4}
                   textAnchor="middle"
                 >
-                  {format.time(time)}
+                  {dayjs(time).isSame(dayjs(time).startOf("day"))
+                    ? dayjs(time).format("ddd")
+                    : format.time(time)}
                 </SvgText>
               </Fragment>
             ))}

@@ -4,7 +4,7 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { windIds } from "@/testIds/wind";
 import { AirspaceList } from "../airspace/AirspaceList";
@@ -24,6 +24,19 @@ export function WeatherPage() {
   const [tab, setTab] = useState<(typeof TABS)[number]>("list");
   const [search, setSearch] = useState<string | null>(null);
 
+  // Held sideways, the tabs join the header and leave the height to the list or the map.
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height;
+  const tabs = (
+    <Segmented
+      choices={TABS}
+      value={tab}
+      onChange={setTab}
+      labelOf={(choice) => t(`tab.${choice}`)}
+      testID={windIds.tabs}
+    />
+  );
+
   const actions = (
     <>
       {tab === "list" && (
@@ -42,20 +55,13 @@ export function WeatherPage() {
           onPress={() => navigation.navigate("WindSettings")}
         />
       )}
+      {sideways && <View className="shrink pr-2">{tabs}</View>}
     </>
   );
 
   return (
     <Page title={t("title")} scroll={false} actions={actions}>
-      <View className="w-full max-w-2xl self-center px-4">
-        <Segmented
-          choices={TABS}
-          value={tab}
-          onChange={setTab}
-          labelOf={(choice) => t(`tab.${choice}`)}
-          testID={windIds.tabs}
-        />
-      </View>
+      {!sideways && <View className="w-full max-w-2xl self-center px-4">{tabs}</View>}
       {tab === "list" && <WindList {...pilot} search={search} onSearch={setSearch} />}
       {tab === "map" && <WindMap position={pilot.position} />}
       {tab === "airspace" && <AirspaceList />}

@@ -20,7 +20,7 @@ function Legend() {
   const { t } = useTranslation("wind");
   const format = useFormat();
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-1 px-4 py-1.5">
+    <View className="shrink items-center gap-0.5 px-4 pt-1.5">
       <View className="flex-row overflow-hidden rounded-md">
         {STRENGTHS.map(({ name }, index) => (
           <Text
@@ -66,8 +66,10 @@ export function WindMap({ position }: { position: LatLon | null }) {
           {isEmpty && <Banner text={t("noStations")} />}
         </View>
       </View>
-      <Legend />
-      <SourcesLine stations={inView} wind={wind} troubles={troubles} />
+      <View className="flex-row flex-wrap items-center justify-center">
+        <Legend />
+        <SourcesLine stations={inView} wind={wind} troubles={troubles} />
+      </View>
     </>
   );
 }
