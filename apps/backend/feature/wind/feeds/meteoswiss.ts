@@ -26,8 +26,8 @@ const siteRow = z
 // The only feed in km/h.
 const valueRow = z
   .object({
-    "Station/Location": z.string(),
-    Date: z.string(),
+    "station/location": z.string(),
+    date: z.string(),
     fu3010z0: measured,
     fu3010z1: measured,
     dkl010z0: measured,
@@ -36,8 +36,8 @@ const valueRow = z
     dv1towz0: measured,
   })
   .transform((row) => ({
-    code: row["Station/Location"],
-    observedAt: utcTime(row.Date, "YYYYMMDDHHmm"),
+    code: row["station/location"],
+    observedAt: utcTime(row.date, "YYYYMMDDHHmm"),
     ...TEN_MINUTES,
     ...(row.fu3010z0 === null
       ? { speedKmh: row.fu3towz0, gustKmh: row.fu3towz1, dirDeg: row.dv1towz0, tower: true }
@@ -46,7 +46,13 @@ const valueRow = z
 
 /** A row of the wrong length was cut off or shifted, and its numbers cannot be trusted. */
 function wholeRows(text: string): object[] {
-  const { data, meta } = Papa.parse<object>(text, { header: true, skipEmptyLines: "greedy" });
+  const { data, meta } = Papa.parse<object>(text, {
+    header: true,
+    newline: "\n",
+    skipEmptyLines: "greedy",
+    transformHeader: (name) => name.trim().toLowerCase(),
+    transform: (value) => value.trim(),
+  });
   return data.filter((row) => Object.keys(row).length === meta.fields?.length);
 }
 
