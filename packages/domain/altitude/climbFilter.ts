@@ -16,6 +16,8 @@ const GUSTINESS = 0.03;
 const STARTING_CLIMB_VARIANCE = 0.05;
 const SURPRISE_M = 6;
 const SURPRISE_MS = 12;
+/** Well under a surprise, or level flight would go on surprising a filter that restarted in a dive. */
+const CARRIED_CLIMB_MS = 8;
 
 /** Starts on a new level, carrying over the climb that was shown. */
 export function startClimbFilter(
@@ -27,7 +29,7 @@ export function startClimbFilter(
   return {
     t,
     altM,
-    climbMs,
+    climbMs: Math.max(-CARRIED_CLIMB_MS, Math.min(CARRIED_CLIMB_MS, climbMs)),
     altVariance: noiseVariance,
     covariance: 0,
     climbVariance: STARTING_CLIMB_VARIANCE,

@@ -2,6 +2,7 @@ import { gnssAltitude, pressureAltitude } from "../altitude/references";
 import { compassDeg, destination, type LatLon, RADIANS_PER_DEGREE, turnDeg } from "../geo/sphere";
 import { SECOND_MS } from "../time/durations";
 import type { Fix } from "../track/fix";
+import { seededRandom } from "./seededRandom";
 
 type PracticeOptions = {
   /** The launch. */
@@ -103,14 +104,4 @@ function planFlight(durationSec: number, random: () => number): Manoeuvre[] {
     plan.push({ seconds: 120, airspeedMs: 9.5, climbMs, turnDegS }, glide(110, courseDeg, -1.25));
   }
   return [...plan, glide(90, courseDeg + 70, -2.6), glide(50, WIND.fromDeg, -1.4), stand(50)];
-}
-
-/** A Lehmer generator: the same seed gives the same flight. */
-function seededRandom(seed: number): () => number {
-  const modulus = 2 ** 31 - 1;
-  let state = (Math.abs(Math.trunc(seed) * 7919 + 104_729) % (modulus - 1)) + 1;
-  return () => {
-    state = (state * 48_271) % modulus;
-    return state / modulus;
-  };
 }

@@ -28,7 +28,7 @@ export const NO_MOTION: Motion = {
 };
 
 /** IGC positions are too coarse to give a speed from one second to the next. */
-const SPEED_BASELINE_MS = 4 * SECOND_MS;
+export const SPEED_BASELINE_MS = 4 * SECOND_MS;
 const TRACK_NEEDS_MS = 1;
 /** Some receivers report 0 when they have no speed. */
 const PLAINLY_MOVING_MS = 3;

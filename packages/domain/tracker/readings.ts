@@ -7,12 +7,13 @@ import {
 } from "../altitude/references";
 import { type AltitudeSource, READING_LIFE_MS } from "../altitude/sourceRules";
 import type { LatLon } from "../geo/sphere";
+import { toUnit } from "../units/units";
 import type { FlightState } from "./flightState";
 import { isGroundTravel } from "./segments";
 
 // What to show. Each reading expires: pass the clock as `nowT` so that it does when samples stop.
 
-function latestT({ fix, barometer }: FlightState): number {
+export function latestT({ fix, barometer }: FlightState): number {
   return Math.max(fix?.t ?? 0, barometer?.sample.t ?? 0);
 }
 
@@ -49,6 +50,19 @@ export function readAltimeter(flight: FlightState, nowT = latestT(flight)): QnhA
   return baroAlt === null ? null : altitudeOnQnh(baroAlt, flight.qnh?.hpa ?? STANDARD_HPA);
 }
 
+/** In hundreds of feet of pressure altitude, whatever the QNH. */
+export function readFlightLevel(flight: FlightState, nowT = latestT(flight)): number | null {
+  const baroAlt = readPressureAltitude(flight, nowT);
+  return baroAlt === null ? null : toUnit(baroAlt, "ft") / 100;
+}
+
+/** How much higher GNSS reads than the altimeter. */
+export function readAltitudeDifference(flight: FlightState, nowT = latestT(flight)): number | null {
+  const gnssAlt = readGnssAltitude(flight, nowT);
+  const altimeter = readAltimeter(flight, nowT);
+  return gnssAlt === null || altimeter === null ? null : gnssAlt - altimeter;
+}
+
 /** Measured on one source at both ends. */
 export function readHeightAboveLaunch(
   flight: FlightState,
@@ -78,12 +92,13 @@ export function readVario(
 
 /** The landing place at which a live track should wait, lest it follow the pilot home. */
 export function liveHoldPoint({ kind, phase }: FlightState): LatLon | null {
-  const last = phase.segments.at(-1);
-  if (!last || (kind === "hikefly" && last.landing && !isGroundTravel(last))) return null;
-  const proven = phase.segments
-    .filter((segment) => segment.shown === "flight" || segment.mark === "flight")
-    .filter((segment) => !isGroundTravel(segment))
-    .at(-1);
-  if (proven === last && !last.landing) return null;
-  return kind === "hikefly" ? last.launch : (proven?.landing ?? last.launch);
+  let held: LatLon | null = null;
+  for (const segment of phase.segments) {
+    const drove = isGroundTravel(segment);
+    const flew = !drove && (segment.shown === "flight" || segment.mark === "flight");
+    // A hike goes on live after any landing that did not end a drive.
+    if (kind === "hikefly" && !drove && segment.landing && (flew || !held)) held = null;
+    else held = flew ? segment.landing : (held ?? segment.launch);
+  }
+  return held;
 }

@@ -1,6 +1,6 @@
 import type { AltitudeSource } from "../altitude/sourceRules";
 import { SECOND_MS } from "../time/durations";
-import type { Motion } from "./motion";
+import { type Motion, SPEED_BASELINE_MS } from "./motion";
 import {
   climbBetween,
   isAltitudeSteady,
@@ -28,7 +28,7 @@ const FAST_MS = 15 * KMH;
 const MOVING_MS = 5 * KMH;
 const STILL_MS = 3 * KMH;
 /** One step's speed is rough, as its timestamps jitter. */
-const FAST_STEP_MS = 0.75 * FAST_MS;
+const FAST_STEP_MS = 0.9 * FAST_MS;
 /** One long step could be a glitch. */
 const LONGEST_STEP_MS = 3 * SECOND_MS;
 const TAKEOFF_RUN_MS = 10 * SECOND_MS;
@@ -58,7 +58,7 @@ export type RunEvidence = {
 export function takeoffPoint(evidence: RunEvidence): TrackPoint | null {
   const { runs, recent, point, sources } = evidence;
   if (!point) return null;
-  if (runs.fast) {
+  if (runs.fast && lasted(runs.fast, point, TAKEOFF_RUN_MS - SPEED_BASELINE_MS)) {
     if (lasted(runs.fast, point, TAKEOFF_RUN_MS)) return runs.fast;
     const start = spellOfSteps(evidence, point, TAKEOFF_RUN_MS, (ms) => ms > FAST_STEP_MS);
     if (start && speedBetween(start, point) > FAST_MS) return start;

@@ -81,7 +81,9 @@ export function withSegments(phase: Phase, all: readonly Segment[]): Phase {
 }
 
 export function changeSegment(phase: Phase, target: Segment, change: Partial<Segment>): Phase {
-  const segments = phase.segments.map((each) => (each === target ? { ...each, ...change } : each));
+  const segments = phase.segments.map((each) =>
+    each.launch.t === target.launch.t ? { ...each, ...change } : each,
+  );
   return withSegments(phase, segments);
 }
 

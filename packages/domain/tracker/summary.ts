@@ -1,4 +1,5 @@
 import { cleanAltitudes } from "../altitude/columns";
+import { runToEnd } from "../time/slices";
 import type { Fix } from "../track/fix";
 import type { RecordingKind } from "../track/recordingKind";
 import { keptFixes } from "./keptFixes";
@@ -41,11 +42,7 @@ export function trackRecording(
   kind: RecordingKind,
   options: TrackOptions = {},
 ): TrackedRecording {
-  const slices = trackInSlices(recorded, kind, options);
-  for (;;) {
-    const slice = slices.next();
-    if (slice.done) return slice.value;
-  }
+  return runToEnd(trackInSlices(recorded, kind, options));
 }
 
 /** `trackRecording`, pausing every thousand samples with the share done, so a screen can draw. */
@@ -53,7 +50,7 @@ export function* trackInSlices(
   recorded: readonly StoredSample[],
   kind: RecordingKind,
   options: TrackOptions = {},
-): Generator<number, TrackedRecording> {
+): Generator<number, TrackedRecording, void> {
   const kept = keptFixes(recorded.filter((sample) => sample.kind === "fix"));
   yield 0;
   const { fixes, sources } = cleanAltitudes(kept);

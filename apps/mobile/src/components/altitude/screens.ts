@@ -1,7 +1,8 @@
 import type { Screens } from "@/navigation/screen";
+import { VarioSoundPage } from "./VarioSoundPage";
 
 export type AltitudeRoutes = { VarioSound: undefined };
 
 export const altitudeScreens: Screens<AltitudeRoutes> = {
-  VarioSound: { page: () => null, path: "vario-sound" },
+  VarioSound: { page: VarioSoundPage, path: "vario-sound" },
 };

@@ -1,4 +1,7 @@
-import type { Saga } from "redux-saga";
+import { altitudeSlice } from "./altitudeSlice";
+import { noticeLostSources } from "./sourceNotices";
+import { followTrackerClock } from "./trackerClock";
+import { soundVario } from "./varioSound";
 
-export const altitudeReducers = {};
-export const altitudeSagas: Saga[] = [];
+export const altitudeReducers = { altitude: altitudeSlice.reducer };
+export const altitudeSagas = [followTrackerClock, soundVario, noticeLostSources];
