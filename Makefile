@@ -8,7 +8,7 @@ sources = $(shell find $(1) -name node_modules -prune -o -name vendor -prune -o 
 INSTALLED := node_modules/.modules.yaml
 MOBILE := cd apps/mobile &&
 
-.PHONY: start build install test lint unit native browser e2e bench
+.PHONY: start build install test lint unit native browser e2e package bench
 
 start: build
 	node dist/glider.mjs serve
@@ -17,7 +17,7 @@ install: $(INSTALLED)
 
 build: dist/glider.mjs dist/web/index.html
 
-test: lint unit native e2e
+test: lint unit native e2e package
 
 lint: $(INSTALLED)
 	biome ci --error-on-warnings .
@@ -39,6 +39,9 @@ browser: $(INSTALLED)
 
 e2e: build browser
 	cd e2e && node_modules/.bin/playwright test
+
+package: build
+	tsx scripts/tryPackage.ts
 
 bench: build browser
 	scripts/withPostgres.sh tsx bench/run.ts $(SUITES)

@@ -11,9 +11,12 @@ export const GLIDER = fileURLToPath(new URL("../../dist/glider.mjs", import.meta
 export type Glider = { url: string; stop: (signal?: NodeJS.Signals) => Promise<void> };
 
 /** Runs the built `glider serve` on a free port, with a throwaway data folder unless given one. */
-export async function startGlider(env: Record<string, string> = {}): Promise<Glider> {
+export async function startGlider(
+  env: Record<string, string> = {},
+  command = GLIDER,
+): Promise<Glider> {
   const scratch = await mkdtemp(join(tmpdir(), "glider-"));
-  const server = spawn(process.execPath, [GLIDER, "serve"], {
+  const server = spawn(process.execPath, [command, "serve"], {
     env: { PATH: process.env.PATH, PORT: "0", WIND_FEEDS: "none", DATA_DIR: scratch, ...env },
     stdio: ["ignore", "pipe", "inherit"],
   });
