@@ -10,8 +10,11 @@ import { FEEDS } from "./feeds";
 import type { StationRepository } from "./stationRepository";
 
 const REPLY_CACHE_BYTES = 32_000_000;
+const SELECTIONS_KEPT = 1000;
 
 type Entry = { id: StationId; lat: number; lon: number; json: string; digest: string };
+
+type Selection = { tag: string; body: (gzip: boolean) => Buffer<ArrayBuffer> };
 
 const digestOf = (text: string) => createHash("sha1").update(text).digest("base64url").slice(0, 16);
 
@@ -25,6 +28,11 @@ export function createStationIndex(stations: StationRepository, feeds: FeedRepos
   const replies = new LRUCache<string, Buffer<ArrayBuffer>>({
     maxSize: REPLY_CACHE_BYTES,
     sizeCalculation: (body) => body.buffer.byteLength,
+  });
+  // The app asks in whole degrees, so the same few boxes come again and again.
+  const selections = new LRUCache<string, Selection, Bounds>({
+    max: SELECTIONS_KEPT,
+    memoMethod: (_key, _stale, { context: box }) => select(box),
   });
 
   async function reloadChanged(): Promise<void> {
@@ -41,14 +49,15 @@ export function createStationIndex(stations: StationRepository, feeds: FeedRepos
       });
       loaded.set(provider, { revision, entries: fresh });
       entries = [...loaded.values()].flatMap((each) => each.entries);
+      selections.clear();
     }
   }
 
   /** The tag depends on the records alone, so it holds across instances and other regions' news. */
-  function select(box: Bounds) {
+  function select(box: Bounds): Selection {
     const inside = entries.filter((entry) => boundsContain(box, entry));
     const tag = digestOf(inside.map(({ digest }) => digest).join(""));
-    const body = (gzip: boolean): Buffer<ArrayBuffer> => {
+    const body = (gzip: boolean) => {
       const key = gzip ? `${tag}.gz` : tag;
       const cached = replies.get(key);
       if (cached) return cached;
@@ -61,7 +70,7 @@ export function createStationIndex(stations: StationRepository, feeds: FeedRepos
   }
 
   return {
-    select,
+    select: (box: Bounds) => selections.memo(box.join(), { context: box }),
     has: (id: StationId) => entries.some((entry) => entry.id === id),
     /** One at a time, so that a slow older load cannot replace a newer one. */
     refresh: (): Promise<void> => {
