@@ -3,18 +3,28 @@ import { DEFAULT_VARIO_SOUND } from "@packages/domain/altitude/varioTone";
 import { runTracker, scriptedTrack } from "@packages/domain/testing/scriptedTrack";
 import { initialTracker, stepTracker } from "@packages/domain/tracker/tracker";
 import { EMPTY_TRAIL } from "@packages/domain/tracker/trail";
-import { GainNode } from "react-native-audio-api";
+import { configureStore } from "@reduxjs/toolkit";
+import { AudioManager, GainNode } from "react-native-audio-api";
+import createSagaMiddleware from "redux-saga";
 
 import { speaker } from "@/platform/speaker";
 import { createToneGraph } from "@/platform/toneGraph";
-import { noticeHidden } from "../alerts/alertsSlice";
-import { barometerStarted, pressureTracked, sampleTracked } from "../recording/recordingSlice";
-import { startStore, store } from "../store";
+import { alertsSlice, noticeHidden } from "../alerts/alertsSlice";
+import { barometerStarted, pressureTracked, recordingReducer, sampleTracked } from "../recording/recordingSlice";
+import { applyLanguage, preferencesReducers } from "../preferences";
+import { altitudeSagas } from "."; 
 import { varioSoundPreference } from "./varioSound";
 
 jest.mock("@/platform/speaker", () => ({ speaker: { play: jest.fn(), rest: jest.fn() } }));
 
 const CLIMB = { sec: 30, kmh: 36, climbMs: 2 };
+
+const sagas = createSagaMiddleware();
+const store = configureStore({
+  reducer: { ...preferencesReducers, alerts: alertsSlice.reducer, recording: recordingReducer },
+  middleware: () => [sagas],
+});
+for (const saga of altitudeSagas) sagas.run(saga);
 
 function track(fixes) {
   let tracker = initialTracker("flight");
@@ -33,7 +43,7 @@ function track(fixes) {
   }
 }
 
-beforeAll(() => startStore());
+beforeAll(() => applyLanguage("en"));
 beforeEach(() => {
   store.dispatch(varioSoundPreference.set(DEFAULT_VARIO_SOUND));
   store.dispatch(noticeHidden());
@@ -72,10 +82,12 @@ test("the pilot is told of a missing and of a lost barometer", () => {
   expect(store.getState().alerts.notice.text).toBe("Baro altitude lost. The vario uses GNSS.");
 });
 
-test("a tone is scheduled to end by itself", async () => {
+test("a tone shares the speaker and is scheduled to end by itself", async () => {
+  AudioManager.setAudioSessionOptions = jest.fn();
   const connect = jest.spyOn(GainNode.prototype, "connect");
   const graph = createToneGraph();
   const schedule = jest.spyOn(connect.mock.contexts.at(-1).gain, "setValueAtTime");
   await graph.play({ pitchHz: 800, beepsPerSec: 3, volume: 0.5 });
   expect(schedule).toHaveBeenLastCalledWith(0, 2.5);
+  expect(AudioManager.setAudioSessionOptions.mock.calls[0][0].iosOptions).toContain("mixWithOthers");
 });
