@@ -78,7 +78,7 @@ function takeOff(
   flight.phase = { ...withSegments(phase, [...phase.segments, segment]), autoEnded: false };
   events.push({ type: "takeoff", t: launch.t, point: launch });
 
-  if (launch.t - (phase.firstFixT ?? 0) > FROM_THE_START_MS) return;
+  if (Math.abs(launch.t - (phase.firstFixT ?? 0)) > FROM_THE_START_MS) return;
   const heightM = aboveGroundM(launch, terrain);
   const climbMs = climbBetween(launch, point, flight.sources.leading) ?? 0;
   if (heightM === null ? Math.abs(climbMs) >= MID_AIR.climbMs : heightM >= MID_AIR.aboveGroundM) {

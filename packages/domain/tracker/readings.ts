@@ -86,7 +86,10 @@ export function readVario(
   const { source, filter, averageMs } = flight.vario;
   const fresh = filter !== null && isFresh(flight, filter.t, nowT);
   const live = liveFilter(flight, nowT);
-  if (live) return { climbMs: live.climbMs, averageMs: fresh ? averageMs : null, source: "baro" };
+  if (live) {
+    const comparable = fresh && source === "baro";
+    return { climbMs: live.climbMs, averageMs: comparable ? averageMs : null, source: "baro" };
+  }
   return fresh && source ? { climbMs: filter.climbMs, averageMs, source } : null;
 }
 

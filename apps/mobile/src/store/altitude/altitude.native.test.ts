@@ -10,9 +10,14 @@ import createSagaMiddleware from "redux-saga";
 import { speaker } from "@/platform/speaker";
 import { createToneGraph } from "@/platform/toneGraph";
 import { alertsSlice, noticeHidden } from "../alerts/alertsSlice";
-import { barometerStarted, pressureTracked, recordingReducer, sampleTracked } from "../recording/recordingSlice";
 import { applyLanguage, preferencesReducers } from "../preferences";
-import { altitudeSagas } from "."; 
+import {
+  barometerStarted,
+  pressureTracked,
+  recordingReducer,
+  sampleTracked,
+} from "../recording/recordingSlice";
+import { altitudeSagas } from ".";
 import { varioSoundPreference } from "./varioSound";
 
 jest.mock("@/platform/speaker", () => ({ speaker: { play: jest.fn(), rest: jest.fn() } }));
@@ -89,5 +94,7 @@ test("a tone shares the speaker and is scheduled to end by itself", async () => 
   const schedule = jest.spyOn(connect.mock.contexts.at(-1).gain, "setValueAtTime");
   await graph.play({ pitchHz: 800, beepsPerSec: 3, volume: 0.5 });
   expect(schedule).toHaveBeenLastCalledWith(0, 2.5);
-  expect(AudioManager.setAudioSessionOptions.mock.calls[0][0].iosOptions).toContain("mixWithOthers");
+  expect(AudioManager.setAudioSessionOptions.mock.calls[0][0].iosOptions).toContain(
+    "mixWithOthers",
+  );
 });
