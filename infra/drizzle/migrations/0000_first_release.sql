@@ -1,3 +1,98 @@
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"reset_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"token_version" integer DEFAULT 1 NOT NULL,
+	"display_name" text NOT NULL,
+	"units" jsonb NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"live_default" text DEFAULT 'off' NOT NULL,
+	"private_token" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_private_token_unique" UNIQUE("private_token")
+);
+--> statement-breakpoint
+CREATE TABLE "flight_files" (
+	"flight_id" uuid PRIMARY KEY NOT NULL,
+	"igc_gzip" "bytea" NOT NULL,
+	"inputs" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "flights" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"privacy" text NOT NULL,
+	"guide" boolean NOT NULL,
+	"origin" text NOT NULL,
+	"kind" text NOT NULL,
+	"task_id" uuid,
+	"started_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone NOT NULL,
+	"stats" jsonb NOT NULL,
+	"xc_kind" text,
+	"xc_distance_km" double precision,
+	"xc_points" double precision,
+	"igc_sha256" text NOT NULL,
+	"uploaded_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "flights_file_once" UNIQUE("user_id","igc_sha256")
+);
+--> statement-breakpoint
+CREATE TABLE "live_media" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flight_id" uuid NOT NULL,
+	"content_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"complete" boolean DEFAULT false NOT NULL,
+	"sha256" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "live_media_chunks" (
+	"media_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "live_media_chunks_media_id_position_pk" PRIMARY KEY("media_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "live_points" (
+	"flight_id" uuid NOT NULL,
+	"t_ms" bigint NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"alt" double precision,
+	"seq" integer NOT NULL,
+	"media_url" text,
+	CONSTRAINT "live_points_flight_id_seq_pk" PRIMARY KEY("flight_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "live_sessions" (
+	"flight_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"visibility" text NOT NULL,
+	"public_token" text NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"opened_at" timestamp with time zone NOT NULL,
+	"ended" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "live_sessions_public_token_unique" UNIQUE("public_token")
+);
+--> statement-breakpoint
+CREATE TABLE "mirror_tracks" (
+	"flight_id" uuid PRIMARY KEY NOT NULL,
+	"state" text DEFAULT 'new' NOT NULL,
+	"sid" bigint,
+	"next_pid" integer DEFAULT 1 NOT NULL,
+	"sent_seq" integer DEFAULT 0 NOT NULL,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"busy_until" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "server_values" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -37,5 +132,16 @@ CREATE TABLE "wind_stations" (
 	"tower" boolean NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "flight_files" ADD CONSTRAINT "flight_files_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flights" ADD CONSTRAINT "flights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_media" ADD CONSTRAINT "live_media_flight_id_live_sessions_flight_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."live_sessions"("flight_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_media_chunks" ADD CONSTRAINT "live_media_chunks_media_id_live_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."live_media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_points" ADD CONSTRAINT "live_points_flight_id_live_sessions_flight_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."live_sessions"("flight_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mirror_tracks" ADD CONSTRAINT "mirror_tracks_flight_id_live_sessions_flight_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."live_sessions"("flight_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wind_readings" ADD CONSTRAINT "wind_readings_station_id_wind_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."wind_stations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "flights_user" ON "flights" USING btree ("user_id","started_at");--> statement-breakpoint
+CREATE INDEX "live_media_flight" ON "live_media" USING btree ("flight_id");--> statement-breakpoint
+CREATE INDEX "live_sessions_user" ON "live_sessions" USING btree ("user_id","started_at");--> statement-breakpoint
+CREATE INDEX "live_sessions_started_at" ON "live_sessions" USING btree ("started_at");--> statement-breakpoint
 CREATE INDEX "wind_readings_observed_at" ON "wind_readings" USING btree ("observed_at");

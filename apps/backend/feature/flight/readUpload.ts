@@ -1,0 +1,61 @@
+import { createHash } from "node:crypto";
+import { gzipSync } from "node:zlib";
+
+import { InputError } from "@packages/domain/errors/inputError";
+import { readIgc } from "@packages/domain/igc/readIgc";
+import { runToEnd } from "@packages/domain/time/slices";
+import { trackRecording } from "@packages/domain/tracker/summary";
+import { scoreFlights } from "@packages/domain/xc/scoreFlights";
+import { uploadSchema } from "@packages/types/flight";
+
+export type ReadUpload = Awaited<ReturnType<typeof readUpload>>;
+
+function parseBody(body: ArrayBuffer) {
+  let json: unknown;
+  try {
+    json = JSON.parse(Buffer.from(body).toString());
+  } catch {
+    throw new InputError("badUpload", "The body is not JSON.");
+  }
+  const { data, error } = uploadSchema.safeParse(json);
+  if (data) return data;
+  const [issue] = error.issues;
+  throw new InputError("badUpload", `${issue?.path.join(".") || "json"}: ${issue?.message}`);
+}
+
+/** Everything slow about an upload, from its raw body to the rows to store. */
+async function readUpload(body: ArrayBuffer) {
+  const { igcBase64, inputs, ...details } = parseBody(body);
+  const igc = Buffer.from(igcBase64, "base64");
+  const { fixes, kind, practice } = await readIgc(igc);
+  if (practice) throw new InputError("practice", "A practice flight cannot be uploaded.");
+
+  const samples = inputs.length > 0 ? [...fixes, ...inputs].sort((a, b) => a.t - b.t) : fixes;
+  const tracked = trackRecording(samples, kind);
+  const { span, stats, segments } = tracked.summary;
+  if (!span) throw new InputError("noFixes", "The IGC file has no usable fixes.");
+  const xc = runToEnd(
+    scoreFlights(
+      segments
+        .filter((s) => !s.groundTravel)
+        .map((s) => tracked.fixes.filter(({ t }) => t >= s.takeoffT && t <= s.landingT)),
+    ),
+  );
+
+  return {
+    flight: {
+      ...details,
+      kind,
+      startedAt: new Date(span.startT),
+      endedAt: new Date(span.endT),
+      stats,
+      xcKind: xc?.kind ?? null,
+      xcDistanceKm: xc?.distanceKm ?? null,
+      xcPoints: xc?.points ?? null,
+      igcSha256: createHash("sha256").update(igc).digest("hex"),
+    },
+    file: { igcGzip: new Uint8Array(gzipSync(igc)), inputs },
+  };
+}
+
+export const flightJobs = { readUpload };

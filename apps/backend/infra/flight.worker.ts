@@ -1,0 +1,5 @@
+import workerpool from "workerpool";
+
+import { flightJobs } from "../feature/flight/readUpload";
+
+workerpool.worker(flightJobs);

@@ -1,0 +1,5 @@
+import workerpool from "workerpool";
+
+import { passwordJobs } from "../feature/account/passwords";
+
+workerpool.worker(passwordJobs);
