@@ -17,7 +17,7 @@ const FINEST_STEP_M = 0.5;
 const WORTHWHILE_GAIN_M = 0.01;
 const MOST_PASSES = 200;
 
-export function bestTouch(from: Point | null, touches: readonly Touch[]): Touch | null {
+export function bestTouch(from: Point, touches: readonly Touch[]): Touch | null {
   let best: Touch | null = null;
   let bestM = Infinity;
   for (const touch of touches) {
@@ -30,9 +30,8 @@ export function bestTouch(from: Point | null, touches: readonly Touch[]): Touch 
   return best;
 }
 
-/** With no `from`, the route begins on the first circle. */
-export function lengthViaM(from: Point | null, touch: Touch | null): number {
-  return touch ? touch.toEndM + (from ? gapM(from, touch) : 0) : 0;
+export function lengthViaM(from: Point, touch: Touch | null): number {
+  return touch ? touch.toEndM + gapM(from, touch) : 0;
 }
 
 function touchAt(circle: Circle, angle: number, onward: readonly Touch[]): Touch {
@@ -67,7 +66,7 @@ export function touchesOf(first: Touch | null): Touch[] {
 }
 
 /** Narrows in on the shortest route near `rough`, moving all its points together. */
-export function refine(from: Point | null, circles: readonly Circle[], rough: Touch | null) {
+export function refine(from: Point, circles: readonly Circle[], rough: Touch | null) {
   const widestM = Math.max(0, ...circles.map(({ radius }) => radius));
   let best = rough;
   let step = SURVEY_STEP / 2;

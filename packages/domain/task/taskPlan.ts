@@ -1,13 +1,5 @@
 import { type LatLon, turnDeg } from "../geo/sphere";
-import {
-  along,
-  type FlatMap,
-  flatBearingDeg,
-  flatten,
-  geodesic,
-  type Point,
-  unflatten,
-} from "./earth";
+import { along, type FlatMap, flatBearingDeg, flatten, geodesic, unflatten } from "./earth";
 import { bestTouch, type Circle, refine, survey, type Touch, touchesOf } from "./shortestRoute";
 import type { Task } from "./task";
 import { gatesOf } from "./taskDay";
@@ -24,7 +16,7 @@ export type TaskPlan = {
   start: number | null;
   ess: number;
   gates: number[];
-  /** The optimised route, a point for each turnpoint, and the distance along it to each. */
+  /** The optimised route, a point for each turnpoint, and the way to each from the first's centre. */
   route: LatLon[];
   cumulativeM: number[];
   distanceM: number;
@@ -52,7 +44,9 @@ function chartFor(task: Task, map: FlatMap, last: number): Chart {
 }
 
 function optimise(task: Task, map: FlatMap, { circles, surveyed }: Chart) {
-  const touches: Point[] = touchesOf(refine(null, circles, bestTouch(null, surveyed[0] ?? [])));
+  const origin = task.turnpoints[0] ?? map.centre;
+  const from = flatten(map, origin);
+  const touches = touchesOf(refine(from, circles, bestTouch(from, surveyed[0] ?? [])));
   const route = touches.map((touch, at) => {
     const centre = task.turnpoints[at] ?? map.centre;
     const { azimuthDeg } = geodesic(map.model, centre, unflatten(map, touch));
@@ -60,7 +54,7 @@ function optimise(task: Task, map: FlatMap, { circles, surveyed }: Chart) {
   });
   let totalM = 0;
   const cumulativeM = route.map((point, at) => {
-    totalM += geodesic(map.model, route[at - 1] ?? point, point).lengthM;
+    totalM += geodesic(map.model, route[at - 1] ?? origin, point).lengthM;
     return totalM;
   });
   return { touches, route, cumulativeM, distanceM: totalM };
