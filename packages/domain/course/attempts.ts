@@ -1,0 +1,68 @@
+import { z } from "zod";
+
+import { MAX_TURNPOINTS, type Task } from "../task/task";
+import { planOf } from "../task/taskPlan";
+
+export const attemptSchema = z.object({
+  /** When each turnpoint was reached, so its length is the index of the next. */
+  reachedT: z.array(z.number()).max(MAX_TURNPOINTS),
+  /** What the pilot's time counts from. */
+  startT: z.number().nullable(),
+});
+export type Attempt = z.infer<typeof attemptSchema>;
+
+/** The furthest first. A restart runs beside the attempt before it until it catches up. */
+export type Attempts = readonly [Attempt, ...Attempt[]];
+
+export function firstAttempt(task: Task, t: number): Attempt {
+  const { first, start, gates } = planOf(task);
+  return { reachedT: first === 0 ? [] : [t], startT: start === null ? (gates[0] ?? null) : null };
+}
+
+export function isOpenAt(task: Task, index: number, t: number): boolean {
+  const { start, gates } = planOf(task);
+  return index < (start ?? 0) || t >= (gates[0] ?? -Infinity);
+}
+
+/** In a race, the last gate before the crossing; otherwise the crossing itself. */
+function startTimeFor(task: Task, crossingT: number): number {
+  if (task.type === "elapsed") return crossingT;
+  return planOf(task).gates.reduce((last, gate) => (gate <= crossingT ? gate : last), crossingT);
+}
+
+function advance(task: Task, attempt: Attempt, t: number, reaches: (index: number) => boolean) {
+  let { reachedT, startT } = attempt;
+  for (let index = reachedT.length; index < task.turnpoints.length; index++) {
+    if (!isOpenAt(task, index, t) || !reaches(index)) break;
+    reachedT = [...reachedT, t];
+    if (index === planOf(task).start) startT = startTimeFor(task, t);
+  }
+  return reachedT === attempt.reachedT ? attempt : { reachedT, startT };
+}
+
+function restartOf(task: Task, attempts: Attempts, t: number): Attempt | null {
+  const { start } = planOf(task);
+  if (start === null || attempts[0].reachedT.length <= start) return null;
+  const startT = startTimeFor(task, t);
+  if (attempts.some((attempt) => (attempt.startT ?? -Infinity) >= startT)) return null;
+  return { reachedT: attempts[0].reachedT.slice(0, start), startT: null };
+}
+
+/** Of two attempts at the same turnpoint the later start stays, which bounds their number. */
+export function stepAttempts(
+  task: Task,
+  attempts: Attempts,
+  t: number,
+  reaches: (index: number) => boolean,
+): Attempts {
+  const moved = attempts.map((attempt) => advance(task, attempt, t, reaches));
+  const restart = restartOf(task, attempts, t);
+  const restarted = restart && advance(task, restart, t, reaches);
+  if (restarted && restarted !== restart) moved.push(restarted);
+  if (moved.every((attempt, at) => attempt === attempts[at])) return attempts;
+
+  const [lead = attempts[0], ...others] = moved
+    .sort((a, b) => b.reachedT.length - a.reachedT.length || (b.startT ?? 0) - (a.startT ?? 0))
+    .filter((attempt, at, all) => attempt.reachedT.length !== all[at - 1]?.reachedT.length);
+  return [lead, ...others];
+}
