@@ -4,7 +4,7 @@ import { taskIdSchema, taskSchema } from "../task/task";
 import { DAY_MS, MINUTE_MS } from "../time/durations";
 import type { Fix } from "../track/fix";
 import type { RecordingKind } from "../track/recordingKind";
-import type { FlightEvent, FlightState } from "../tracker/flightState";
+import type { FlightEvent, FlightState, Terrain } from "../tracker/flightState";
 import { attemptSchema } from "./attempts";
 import type { CourseEvent } from "./courseEvent";
 import { type Polar, polarSchema } from "./finalGlide";
@@ -45,7 +45,8 @@ export type CourseState = {
   readonly session: Session | null;
 };
 
-type Events = (FlightEvent | CourseEvent)[];
+/** Holds what the rest of the tracker has seen in this sample already. */
+type Events = Pick<{ type: string }[], "some"> & { push(event: FlightEvent | CourseEvent): void };
 
 export function initialCourse(kind: RecordingKind): CourseState {
   const session = kind === "session" ? NEW_SESSION : null;
@@ -79,7 +80,7 @@ export function stepCourse(
   flight: FlightState,
   sample: Fix | CourseInput,
   events: Events,
-  _terrain?: unknown,
+  _terrain: Terrain,
 ): CourseState {
   const { progress, safety, session } = course;
   switch (sample.kind) {

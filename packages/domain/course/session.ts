@@ -56,7 +56,7 @@ export function stepSession(
   session: Session,
   flight: FlightState,
   point: TrackPoint,
-  events: (FlightEvent | CourseEvent)[],
+  events: { push(event: FlightEvent | CourseEvent): void },
 ): Session {
   const { t } = point;
   let { touches, promptedT, paused } = session;
