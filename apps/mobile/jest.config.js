@@ -10,7 +10,7 @@ const project = (platform) => ({
     "\\.css$": "<rootDir>/src/testing/emptyComponent.js",
   },
   transformIgnorePatterns: [
-    "/node_modules/(?!(\\.pnpm|(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@maplibre|nativewind|immer|@reduxjs|react-redux|react-error-boundary|standard-navigation))",
+    "/node_modules/(?!(\\.pnpm|(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@maplibre|nativewind|immer|@reduxjs|react-redux|react-error-boundary|standard-navigation|flatbush|flatqueue|suncalc))",
     "/node_modules/react-native-reanimated/plugin/",
     "/node_modules/@react-native/babel-preset/",
   ],

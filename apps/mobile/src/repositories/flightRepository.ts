@@ -67,7 +67,8 @@ export const flightRepository = {
   saveProgress: (flight: Flight) =>
     change(
       `${INSERT} ON CONFLICT (id) DO UPDATE SET state = excluded.state,
-         started_at = excluded.started_at, ended_at = excluded.ended_at, summary = NULL`,
+         started_at = excluded.started_at, ended_at = excluded.ended_at,
+         task_id = excluded.task_id, summary = NULL`,
       valuesOf(flight),
     ),
 

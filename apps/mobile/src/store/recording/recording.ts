@@ -1,3 +1,4 @@
+import { isSpareFix } from "@packages/domain/course/thinning";
 import type { Flight } from "@packages/domain/track/flight";
 import type { PressureSample, StoredSample } from "@packages/domain/tracker/samples";
 import { initialTracker, stepTracker, type TrackerEvent } from "@packages/domain/tracker/tracker";
@@ -65,6 +66,8 @@ export function openRecording({ earlier, dispatch, now, ...options }: Options) {
 
   function track(given: StoredSample): TrackerEvent[] {
     const sample = given.kind === "fix" ? asStored(given) : given;
+    if (sample.kind === "fix" && isSpareFix(tracker, sample)) return [];
+    if (sample.kind === "task") update({ taskId: sample.task?.id ?? null });
     const events = step(sample);
     journal.add({ sample, mode: sample.kind === "fix" ? tracker.phase.mode : null });
     if (sample.kind === "fix" && tracker.fix?.t === sample.t) receiverAheadMs = sample.t - now();
