@@ -7,6 +7,7 @@ import { useDispatch } from "react-redux";
 import { useAppVisible } from "@/hooks/useAppVisible";
 import { useNow } from "@/hooks/useNow";
 import { useAppSelector } from "@/store/hooks";
+import { selectServerUrl } from "@/store/server";
 import { selectAnswer, selectStations, windWanted } from "@/store/wind/windSlice";
 
 const TICK_MS = 20 * SECOND_MS;
@@ -25,7 +26,8 @@ export function useWind(box: Bounds | null) {
   }
 
   const wantIfDue = useEffectEvent(() => want(false));
-  const occasion = inView && `${box} ${now}`;
+  const server = useAppSelector(selectServerUrl);
+  const occasion = inView && `${server} ${box} ${now}`;
   useEffect(() => {
     if (occasion) wantIfDue();
   }, [occasion]);

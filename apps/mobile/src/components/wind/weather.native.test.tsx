@@ -1,0 +1,41 @@
+import { stationAt } from "@packages/domain/wind/testing/stations";
+import { NavigationContainer } from "@react-navigation/native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Portal } from "react-native-paper";
+import { Provider } from "react-redux";
+
+import { api } from "@/api/client";
+import { startStore, store } from "@/store/store";
+import { WeatherPage } from "./WeatherPage";
+
+const PATIENT = { timeout: 30_000 };
+
+test("a build without a server says so, and shows wind once the pilot names one", async () => {
+  const asked: string[] = [];
+  api.defaults.adapter = async (config) => {
+    asked.push(api.getUri(config));
+    const data = config.url === "/wind/feeds" ? [] : [stationAt(Date.now())];
+    return { status: 200, statusText: "", headers: {}, config, data };
+  };
+  await startStore();
+  render(
+    <Provider store={store}>
+      <NavigationContainer>
+        <Portal.Host>
+          <WeatherPage />
+        </Portal.Host>
+      </NavigationContainer>
+    </Provider>,
+  );
+
+  await screen.findByText("No server is set", {}, PATIENT);
+  expect(asked).toEqual([]);
+  fireEvent.press(screen.getByText("Set the server"));
+  fireEvent.changeText(await screen.findByTestId("settings.serverAddress"), "http://127.0.0.1:9");
+  fireEvent.press(screen.getByText("Save"));
+
+  expect(await screen.findByTestId("wind.row", {}, PATIENT)).toHaveTextContent(
+    /Station A.*14gust 22/,
+  );
+  expect(asked[0]).toBe("http://127.0.0.1:9/wind?bbox=-19,27,18,50");
+}, 120_000);
