@@ -1,12 +1,16 @@
 import { stationAt } from "@packages/domain/wind/testing/stations";
+import { i18n } from "@packages/i18n/i18n";
 import { NavigationContainer } from "@react-navigation/native";
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { I18nextProvider } from "react-i18next";
 import { Portal } from "react-native-paper";
 import { Provider } from "react-redux";
 
 import { api } from "@/api/client";
 import { startStore, store } from "@/store/store";
 import { WeatherPage } from "./WeatherPage";
+
+jest.mock("expo-intent-launcher", () => ({}));
 
 const PATIENT = { timeout: 30_000 };
 
@@ -22,7 +26,9 @@ test("a build without a server says so, and shows wind once the pilot names one"
     <Provider store={store}>
       <NavigationContainer>
         <Portal.Host>
-          <WeatherPage />
+          <I18nextProvider i18n={i18n}>
+            <WeatherPage />
+          </I18nextProvider>
         </Portal.Host>
       </NavigationContainer>
     </Provider>,
@@ -31,7 +37,7 @@ test("a build without a server says so, and shows wind once the pilot names one"
   await screen.findByText("No server is set", {}, PATIENT);
   expect(asked).toEqual([]);
   fireEvent.press(screen.getByText("Set the server"));
-  fireEvent.changeText(await screen.findByTestId("settings.serverAddress"), "http://127.0.0.1:9");
+  fireEvent.changeText(await screen.findByTestId("server.address"), "http://127.0.0.1:9");
   fireEvent.press(screen.getByText("Save"));
 
   expect(await screen.findByTestId("wind.row", {}, PATIENT)).toHaveTextContent(
