@@ -20,7 +20,7 @@ function Legend() {
   const { t } = useTranslation("wind");
   const format = useFormat();
   return (
-    <View className="shrink items-center gap-0.5 px-4 pt-1.5">
+    <View className="shrink items-center gap-0.5 px-4 pt-1.5 pb-1">
       <View className="flex-row overflow-hidden rounded-md">
         {STRENGTHS.map(({ name }, index) => (
           <Text
