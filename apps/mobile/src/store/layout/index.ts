@@ -1,4 +1,71 @@
-import type { Saga } from "redux-saga";
+import type { KeptLayout } from "@packages/domain/layout/history";
+import { i18n } from "@packages/i18n/i18n";
+import { isAnyOf } from "@reduxjs/toolkit";
+import { buffers } from "redux-saga";
+import { actionChannel, call, put, select, take, takeEvery } from "typed-redux-saga";
 
-export const layoutReducers = {};
-export const layoutSagas: Saga[] = [];
+import { layoutRepository } from "@/repositories/layoutRepository";
+import { alertRaised, noticeHidden, noticeShown } from "../alerts/alertsSlice";
+import {
+  editingCancelled,
+  editRedone,
+  editUndone,
+  layoutEdited,
+  layoutReducer,
+  layoutRenamed,
+  layoutReplaced,
+  layoutRestored,
+  layoutSaved,
+  layoutsLoaded,
+  pageReplaced,
+  storageChanged,
+} from "./layoutSlice";
+
+const replacesSomething = isAnyOf(layoutRestored, layoutReplaced, pageReplaced);
+const movesOn = isAnyOf(layoutEdited, editUndone, editRedone, layoutSaved, editingCancelled);
+const changesHistory = isAnyOf(replacesSomething, movesOn, layoutRenamed);
+
+const selectHistory = (state: RootState) => state.layout.history;
+
+/** Gives the entries that the database now holds. After a failure the next write catches up. */
+function* store(stored: KeptLayout[]) {
+  const history = yield* select(selectHistory);
+  try {
+    yield* call(layoutRepository.write, history, stored);
+    if (history === (yield* select(selectHistory))) yield* put(storageChanged("stored"));
+    return history.kept;
+  } catch {
+    yield* put(storageChanged("failed"));
+    yield* put(noticeShown({ text: i18n.t("error.save") }));
+    return stored;
+  }
+}
+
+function* keepLayoutsStored() {
+  const loaded = yield* call(layoutRepository.read);
+  const changes = yield* actionChannel(changesHistory, buffers.sliding(1));
+  yield* put(layoutsLoaded(loaded.history));
+  let { stored } = loaded;
+
+  if (loaded.damaged) {
+    const [title, body] = [i18n.t("layout:damaged.title"), i18n.t("layout:damaged.body")];
+    yield* put(alertRaised({ id: "layoutDamaged", title, body, tone: "warning", sound: null }));
+    stored = yield* store(stored);
+  }
+  while (yield* take(changes)) stored = yield* store(stored);
+}
+
+function* offerUndo() {
+  yield* takeEvery(replacesSomething, function* (action) {
+    const text = i18n.t(layoutRestored.match(action) ? "layout:restored" : "layout:replaced");
+    yield* put(noticeShown({ text, offer: { label: i18n.t("undo"), action: editUndone() } }));
+  });
+  // After another step, the offer would undo that step instead.
+  yield* takeEvery(movesOn, function* () {
+    const offer = yield* select((state: RootState) => state.alerts.notice?.offer);
+    if (editUndone.match(offer?.action)) yield* put(noticeHidden());
+  });
+}
+
+export const layoutReducers = { layout: layoutReducer };
+export const layoutSagas = [keepLayoutsStored, offerUndo];
