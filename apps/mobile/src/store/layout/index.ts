@@ -41,8 +41,21 @@ function* store(stored: KeptLayout[]) {
   }
 }
 
+/** Until the layouts can be read, the cockpit shows the built-in one and nothing is written. */
+function* load() {
+  while (true) {
+    try {
+      return yield* call(layoutRepository.read);
+    } catch {
+      yield* put(storageChanged("failed"));
+      yield* put(noticeShown({ text: i18n.t("error.load") }));
+      yield* take(changesHistory);
+    }
+  }
+}
+
 function* keepLayoutsStored() {
-  const loaded = yield* call(layoutRepository.read);
+  const loaded = yield* load();
   const changes = yield* actionChannel(changesHistory, buffers.sliding(1));
   yield* put(layoutsLoaded(loaded.history));
   let { stored } = loaded;
