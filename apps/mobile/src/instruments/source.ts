@@ -1,9 +1,9 @@
 import { createContext, useContext, useMemo } from "react";
 import { useStore } from "react-redux";
 
-export type Instruments = RootState extends { recording: infer Recording }
-  ? Pick<Recording, keyof Recording & ("flight" | "tracker" | "trail")>
-  : Record<string, unknown>;
+import type { RecordingState } from "@/store/recording/recordingSlice";
+
+export type Instruments = Pick<RecordingState, "flight" | "tracker" | "trail">;
 
 /** Where tiles read the flight from. */
 export type InstrumentSource = {
@@ -28,7 +28,7 @@ export function useInstrumentSource(): InstrumentSource {
     () =>
       provided ?? {
         live: true,
-        read: () => Reflect.get(store.getState(), "recording"),
+        read: () => store.getState().recording,
         subscribe: store.subscribe,
       },
     [provided, store],

@@ -1,4 +1,10 @@
-import { edit, firstHistory, type History, type KeptLayout, savesOf } from "@packages/domain/layout/history";
+import {
+  edit,
+  firstHistory,
+  type History,
+  type KeptLayout,
+  savesOf,
+} from "@packages/domain/layout/history";
 import type { Layout } from "@packages/domain/layout/layout";
 import { readLayout, writeLayout } from "@packages/domain/layout/layoutFile";
 

@@ -16,3 +16,19 @@ export function climbColor(climbMs: number | null): string {
   for (const step of CLIMB_RAMP) if (climbMs >= step.fromMs) color = step.color;
   return color;
 }
+
+/** Cuts a track into stretches of one colour. Neighbours share the point between them. */
+export function climbRuns<Point extends { climbMs: number | null }>(
+  points: readonly Point[],
+): { color: string; points: Point[] }[] {
+  const runs: { color: string; points: Point[] }[] = [];
+  let previous: Point | undefined;
+  for (const point of points) {
+    const color = climbColor(point.climbMs);
+    const run = runs.at(-1);
+    if (run?.color === color) run.points.push(point);
+    else if (previous) runs.push({ color, points: [previous, point] });
+    previous = point;
+  }
+  return runs;
+}

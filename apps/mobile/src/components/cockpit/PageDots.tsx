@@ -27,7 +27,10 @@ export function PageDots({ pages, index, onTurn }: Props) {
       {[...pages.keys()].map((at) => (
         <View
           key={at}
-          className={cn("h-2 w-2 rounded-full border border-accentInk", at === index && "bg-accentInk")}
+          className={cn(
+            "h-2 w-2 rounded-full border border-accentInk",
+            at === index && "bg-accentInk",
+          )}
         />
       ))}
     </Pressable>

@@ -22,7 +22,9 @@ export function PagePicture({ page, width }: { page: Page; width: number }) {
       className="overflow-hidden rounded-2xl bg-raised"
       style={{ width, height: PHONE.height * scale }}
     >
-      <View style={{ ...PHONE, padding: TILE_GAP, transformOrigin: "top left", transform: [{ scale }] }}>
+      <View
+        style={{ ...PHONE, padding: TILE_GAP, transformOrigin: "top left", transform: [{ scale }] }}
+      >
         <InstrumentSourceContext value={exampleSource()}>
           <TileGrid
             page={page}

@@ -2,7 +2,11 @@ import type { Page } from "@packages/domain/layout/layout";
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useRef } from "react";
 import { View } from "react-native";
-import { Carousel, type CarouselPanGesture, type CarouselRef } from "react-native-reanimated-carousel";
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from "react-native-reanimated-carousel";
 
 import { cockpitIds } from "@/testIds/cockpit";
 import { TILE_GAP } from "./geometry";

@@ -12,10 +12,11 @@ import type { Box } from "./tile/useTile";
 /** Tiles whose top edge a banner may cover without hiding a figure. */
 const DRAWINGS = ["map", "radar", "taskRadar", "sideView"];
 
-type Props = Box & PageSetting & {
-  /** A page out of sight shows only its cards, and a picture is not the page being flown. */
-  shown?: "live" | "resting" | "picture";
-};
+type Props = Box &
+  PageSetting & {
+    /** A page out of sight shows only its cards, and a picture is not the page being flown. */
+    shown?: "live" | "resting" | "picture";
+  };
 
 export const TileGrid = memo(function TileGrid(props: Props) {
   const { page, index, turnPage, width, height, shown = "live" } = props;

@@ -10,12 +10,17 @@ import { type Box, TileContext } from "./tile/useTile";
 import { definitionOf } from "./tileRegistry";
 import { useNames } from "./useNames";
 
-type Props = Box & Pick<Tile, "type" | "unit" | "options"> & {
-  /** Only the card and its name, with no work behind it. */
-  resting?: boolean;
-};
+type Props = Box &
+  Pick<Tile, "type" | "unit" | "options"> & {
+    /** Only the card and its name, with no work behind it. */
+    resting?: boolean;
+  };
 
-function StandIn(props: { type: string; why?: "unknownTile" | "tileFailed"; onPress?: () => void }) {
+function StandIn(props: {
+  type: string;
+  why?: "unknownTile" | "tileFailed";
+  onPress?: () => void;
+}) {
   const { t } = useTranslation("cockpit");
   const { tileName } = useNames();
   return (

@@ -18,7 +18,12 @@ import { Thumbnail } from "./Thumbnail";
 import type { EarlierLayout } from "./useEarlierLayouts";
 import { useEditedPage } from "./useEditedPage";
 
-type Props = { entry: EarlierLayout; onRestore: () => void; onBack: () => void; onDone: () => void };
+type Props = {
+  entry: EarlierLayout;
+  onRestore: () => void;
+  onBack: () => void;
+  onDone: () => void;
+};
 
 export function EarlierPreview({ entry, onRestore, onBack, onDone }: Props) {
   const { t } = useTranslation(["layout", "common"]);
@@ -38,7 +43,12 @@ export function EarlierPreview({ entry, onRestore, onBack, onDone }: Props) {
   const footer = (
     <>
       <Button variant="secondary" label={t("common:back")} onPress={onBack} className="flex-1" />
-      <Button label={t("earlier.restoreAll")} onPress={onRestore} className="flex-[2]" testID={layoutIds.restoreWhole} />
+      <Button
+        label={t("earlier.restoreAll")}
+        onPress={onRestore}
+        className="flex-[2]"
+        testID={layoutIds.restoreWhole}
+      />
     </>
   );
 
@@ -56,14 +66,30 @@ export function EarlierPreview({ entry, onRestore, onBack, onDone }: Props) {
                 aria-label={pageName(choice)}
                 aria-checked={index === shownIndex}
                 onPress={() => setShownIndex(index)}
-                className={cn("rounded-lg border-2 p-1 active:opacity-60", index === shownIndex ? "border-accentInk" : "border-transparent")}
+                className={cn(
+                  "rounded-lg border-2 p-1 active:opacity-60",
+                  index === shownIndex ? "border-accentInk" : "border-transparent",
+                )}
               >
                 <Thumbnail page={choice} />
               </Pressable>
             ))}
           </View>
-          <Button variant="secondary" label={t("earlier.replacePage", { page: edited.index + 1 })} onPress={() => restorePageAs(edited.index)} className="px-2" testID={layoutIds.restorePage} />
-          <Button variant="secondary" label={t("addPage")} disabled={pageCount >= MAX_PAGES} onPress={() => restorePageAs(pageCount)} className="px-2" testID={layoutIds.addPage} />
+          <Button
+            variant="secondary"
+            label={t("earlier.replacePage", { page: edited.index + 1 })}
+            onPress={() => restorePageAs(edited.index)}
+            className="px-2"
+            testID={layoutIds.restorePage}
+          />
+          <Button
+            variant="secondary"
+            label={t("addPage")}
+            disabled={pageCount >= MAX_PAGES}
+            onPress={() => restorePageAs(pageCount)}
+            className="px-2"
+            testID={layoutIds.addPage}
+          />
         </View>
       </View>
       {id !== null && (

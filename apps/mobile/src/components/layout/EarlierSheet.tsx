@@ -32,16 +32,37 @@ export function EarlierSheet({ onClose }: { onClose: () => void }) {
 
   if (previewed) {
     return (
-      <EarlierPreview entry={previewed} onRestore={() => restore(previewed)} onBack={() => setPreviewed(null)} onDone={onClose} />
+      <EarlierPreview
+        entry={previewed}
+        onRestore={() => restore(previewed)}
+        onBack={() => setPreviewed(null)}
+        onDone={onClose}
+      />
     );
   }
 
   const footer = (
     <View className="flex-1 gap-3 pt-2">
-      {fault && <Banner tone="danger" title={t("fault.title")} text={fault} testID={layoutIds.fileFault} />}
+      {fault && (
+        <Banner tone="danger" title={t("fault.title")} text={fault} testID={layoutIds.fileFault} />
+      )}
       <View className="flex-row gap-3">
-        <Button variant="secondary" icon={FileDown} label={t("common:import")} onPress={importFile} className="flex-1" testID={layoutIds.import} />
-        <Button variant="secondary" icon={Share} label={t("common:export")} onPress={exportFile} className="flex-1" testID={layoutIds.export} />
+        <Button
+          variant="secondary"
+          icon={FileDown}
+          label={t("common:import")}
+          onPress={importFile}
+          className="flex-1"
+          testID={layoutIds.import}
+        />
+        <Button
+          variant="secondary"
+          icon={Share}
+          label={t("common:export")}
+          onPress={exportFile}
+          className="flex-1"
+          testID={layoutIds.export}
+        />
       </View>
     </View>
   );
@@ -59,7 +80,13 @@ export function EarlierSheet({ onClose }: { onClose: () => void }) {
           onPress={() => setPreviewed(entry)}
           testID={layoutIds.earlierRow}
         >
-          <IconButton large icon={History} label={t("restore")} onPress={() => restore(entry)} testID={layoutIds.restoreRow} />
+          <IconButton
+            large
+            icon={History}
+            label={t("restore")}
+            onPress={() => restore(entry)}
+            testID={layoutIds.restoreRow}
+          />
         </PageRow>
       ))}
       <Text variant="caption">{t("earlier.hint")}</Text>

@@ -33,8 +33,9 @@ export function EditableGrid({ editing, grid }: { editing: TileEditing; grid: Bo
   );
 
   function hoverOver(index: number, target: Cells | null, moving: boolean) {
-    setHover((last) =>
-      target && (last && sameCells(last.target, target) ? last : { index, target, moving }),
+    setHover(
+      (last) =>
+        target && (last && sameCells(last.target, target) ? last : { index, target, moving }),
     );
   }
 

@@ -57,7 +57,13 @@ export function EditableTile({ tile, grid, selected, onSelect, onHover, onPlace 
         style={[{ position: "absolute", zIndex: selected ? 1 : 0, ...rect }, following]}
       >
         <View aria-hidden pointerEvents="none">
-          <TileView type={type} unit={tile.unit} options={tile.options} width={rect.width} height={rect.height} />
+          <TileView
+            type={type}
+            unit={tile.unit}
+            options={tile.options}
+            width={rect.width}
+            height={rect.height}
+          />
         </View>
         <Pressable
           role="button"
@@ -69,7 +75,10 @@ export function EditableTile({ tile, grid, selected, onSelect, onHover, onPlace 
             if (nudge) onPlace(nudge.apply(tile));
           }}
           onPress={onSelect}
-          className={cn("absolute inset-0 rounded-xl border-[3px]", selected ? "border-accent" : "border-transparent")}
+          className={cn(
+            "absolute inset-0 rounded-xl border-[3px]",
+            selected ? "border-accent" : "border-transparent",
+          )}
         />
       </Animated.View>
     </GestureDetector>

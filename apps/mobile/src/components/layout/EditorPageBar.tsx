@@ -30,22 +30,61 @@ export function EditorPageBar({ editing, onOptions, onEarlier }: Props) {
 
   return (
     <View className="grow flex-row items-center">
-      <IconButton icon={ChevronLeft} label={t("previousPage")} disabled={index === 0} onPress={() => dispatch(pageShown(index - 1))} className={ICON} testID={layoutIds.previousPage} />
+      <IconButton
+        icon={ChevronLeft}
+        label={t("previousPage")}
+        disabled={index === 0}
+        onPress={() => dispatch(pageShown(index - 1))}
+        className={ICON}
+        testID={layoutIds.previousPage}
+      />
       <Pressable
         role="button"
         onPress={() => navigation.navigate("LayoutPageList")}
         testID={layoutIds.pages}
         className="h-[44px] shrink justify-center active:opacity-60"
       >
-        <Text tabular numberOfLines={1} maxFontSizeMultiplier={1.2} className="font-semibold text-accentInk text-sm">
+        <Text
+          tabular
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className="font-semibold text-accentInk text-sm"
+        >
           {t("pagesAt", { page: index + 1, total })}
         </Text>
       </Pressable>
-      <IconButton icon={ChevronRight} label={t("cockpit:tile.nextPage.name")} disabled={index === total - 1} onPress={() => dispatch(pageShown(index + 1))} className={ICON} testID={layoutIds.nextPage} />
+      <IconButton
+        icon={ChevronRight}
+        label={t("cockpit:tile.nextPage.name")}
+        disabled={index === total - 1}
+        onPress={() => dispatch(pageShown(index + 1))}
+        className={ICON}
+        testID={layoutIds.nextPage}
+      />
       <View className="grow" />
-      <IconButton icon={SlidersHorizontal} label={t("tileOptions")} disabled={selected === null} onPress={onOptions} className={ICON} testID={layoutIds.options} />
-      <IconButton icon={Trash} label={t("removeTile")} disabled={selected === null} onPress={() => selected !== null && editing.remove(selected)} className={ICON} testID={layoutIds.remove} />
-      <IconButton icon={History} label={t("earlier.title")} onPress={onEarlier} className={ICON} testID={layoutIds.earlier} />
+      <IconButton
+        icon={SlidersHorizontal}
+        label={t("tileOptions")}
+        disabled={selected === null}
+        onPress={onOptions}
+        className={ICON}
+        testID={layoutIds.options}
+      />
+      <IconButton
+        icon={Trash}
+        label={t("removeTile")}
+        disabled={selected === null}
+        onPress={() => selected !== null && editing.remove(selected)}
+        className={ICON}
+        testID={layoutIds.remove}
+      />
+      <IconButton
+        icon={History}
+        label={t("earlier.title")}
+        onPress={onEarlier}
+        className={ICON}
+        testID={layoutIds.earlier}
+      />
     </View>
   );
 }

@@ -59,16 +59,53 @@ export function EditorToolbar({ onAdd, children }: { onAdd: () => void; children
 
   return (
     <View className="flex-row items-center px-[5px]">
-      <WordButton label={editor.unsaved ? cancel : t("close")} fontSize={fontSize} onPress={editor.cancel} testID={layoutIds.cancel} />
+      <WordButton
+        label={editor.unsaved ? cancel : t("close")}
+        fontSize={fontSize}
+        onPress={editor.cancel}
+        testID={layoutIds.cancel}
+      />
       <View className="grow flex-row items-center justify-center">
-        <IconButton icon={Undo} label={t("undo")} disabled={!editor.canUndo} onPress={editor.undo} className={icon} testID={layoutIds.undo} />
-        <IconButton icon={Redo} label={t("layout:redo")} disabled={!editor.canRedo} onPress={editor.redo} className={icon} testID={layoutIds.redo} />
-        <IconButton icon={Plus} label={t("layout:addTile")} onPress={onAdd} className={icon} testID={layoutIds.add} />
+        <IconButton
+          icon={Undo}
+          label={t("undo")}
+          disabled={!editor.canUndo}
+          onPress={editor.undo}
+          className={icon}
+          testID={layoutIds.undo}
+        />
+        <IconButton
+          icon={Redo}
+          label={t("layout:redo")}
+          disabled={!editor.canRedo}
+          onPress={editor.redo}
+          className={icon}
+          testID={layoutIds.redo}
+        />
+        <IconButton
+          icon={Plus}
+          label={t("layout:addTile")}
+          onPress={onAdd}
+          className={icon}
+          testID={layoutIds.add}
+        />
         {children}
       </View>
-      <WordButton label={restore} fontSize={fontSize} disabled={!editor.canRestore} onPress={editor.restore} testID={layoutIds.restore} />
+      <WordButton
+        label={restore}
+        fontSize={fontSize}
+        disabled={!editor.canRestore}
+        onPress={editor.restore}
+        testID={layoutIds.restore}
+      />
       <View className="w-[5px]" />
-      <WordButton primary label={save} fontSize={fontSize} onPress={editor.save} testID={layoutIds.save} />
+      <WordButton
+        primary
+        label={save}
+        fontSize={fontSize}
+        onPress={editor.save}
+        testID={layoutIds.save}
+      />
     </View>
   );
 }

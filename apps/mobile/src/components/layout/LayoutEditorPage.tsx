@@ -31,9 +31,15 @@ export function LayoutEditorPage() {
     <CockpitFrame
       testID={layoutIds.editor}
       busy={storage === "storing"}
-      topBar={(pageBar) => <EditorToolbar onAdd={() => setSheet("gallery")}>{pageBar}</EditorToolbar>}
+      topBar={(pageBar) => (
+        <EditorToolbar onAdd={() => setSheet("gallery")}>{pageBar}</EditorToolbar>
+      )}
       pageBar={
-        <EditorPageBar editing={editing} onOptions={() => setSheet("options")} onEarlier={() => setSheet("earlier")} />
+        <EditorPageBar
+          editing={editing}
+          onOptions={() => setSheet("options")}
+          onEarlier={() => setSheet("earlier")}
+        />
       }
     >
       <InstrumentSourceContext value={recording ? null : exampleSource()}>

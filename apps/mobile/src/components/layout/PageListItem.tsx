@@ -41,14 +41,33 @@ export function PageListItem({ page, index, onOpen, onMove }: Props) {
         onPress={onOpen}
         onLongPress={startDrag}
         accessibilityActions={MOVES.map((name) => ({ name, label: t(`nudge.${name}`) }))}
-        onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === "up" ? index - 1 : index + 1)}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onMove(nativeEvent.actionName === "up" ? index - 1 : index + 1)
+        }
         testID={layoutIds.pageRow}
       >
         {original && !samePage(page, original) && (
-          <IconButton icon={RotateCcw} label={t("resetPage")} onPress={() => dispatch(pageReplaced({ index, page: original }))} testID={layoutIds.resetPage} />
+          <IconButton
+            icon={RotateCcw}
+            label={t("resetPage")}
+            onPress={() => dispatch(pageReplaced({ index, page: original }))}
+            testID={layoutIds.resetPage}
+          />
         )}
-        <IconButton icon={Trash} label={t("removePage")} disabled={layout.pages.length === 1} onPress={() => dispatch(layoutEdited(withoutPage(layout, index)))} testID={layoutIds.removePage} />
-        <Pressable aria-hidden focusable={false} onPressIn={startDrag} testID={layoutIds.pageHandle} className="h-16 w-12 items-center justify-center">
+        <IconButton
+          icon={Trash}
+          label={t("removePage")}
+          disabled={layout.pages.length === 1}
+          onPress={() => dispatch(layoutEdited(withoutPage(layout, index)))}
+          testID={layoutIds.removePage}
+        />
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPressIn={startDrag}
+          testID={layoutIds.pageHandle}
+          className="h-16 w-12 items-center justify-center"
+        >
           <GripVertical size={22} color={colors.muted} />
         </Pressable>
       </PageRow>

@@ -45,7 +45,16 @@ export function PageListPage() {
     <Page
       title={t("pages")}
       scroll={false}
-      footer={<Button icon={Plus} label={t("addPage")} disabled={pages.length >= MAX_PAGES} onPress={() => setAdding(true)} className="flex-1" testID={layoutIds.addPage} />}
+      footer={
+        <Button
+          icon={Plus}
+          label={t("addPage")}
+          disabled={pages.length >= MAX_PAGES}
+          onPress={() => setAdding(true)}
+          className="flex-1"
+          testID={layoutIds.addPage}
+        />
+      }
     >
       <ReorderableList
         data={pages}
@@ -53,7 +62,12 @@ export function PageListPage() {
         contentContainerStyle={{ width: "100%", maxWidth: 672, alignSelf: "center" }}
         onReorder={({ from, to }) => move(from, to)}
         renderItem={({ item, index }) => (
-          <PageListItem page={item} index={index} onOpen={() => open(index)} onMove={(to) => move(index, to)} />
+          <PageListItem
+            page={item}
+            index={index}
+            onOpen={() => open(index)}
+            onMove={(to) => move(index, to)}
+          />
         )}
       />
       {adding && <ScreenSheet title={t("addPage")} onPick={add} onClose={() => setAdding(false)} />}

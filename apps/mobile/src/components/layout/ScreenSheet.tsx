@@ -23,7 +23,12 @@ export function ScreenSheet({ title, onPick, onClose }: Props) {
           testID={layoutIds.screen(id)}
         />
       ))}
-      <PageRow page={{ tiles: [] }} title={t("layout:emptyPage")} onPress={() => onPick({ tiles: [] })} testID={layoutIds.screen("empty")} />
+      <PageRow
+        page={{ tiles: [] }}
+        title={t("layout:emptyPage")}
+        onPress={() => onPick({ tiles: [] })}
+        testID={layoutIds.screen("empty")}
+      />
     </Sheet>
   );
 }

@@ -19,7 +19,13 @@ const NUDGE_ROWS = [
   { title: "size", nudges: NUDGES.slice(4) },
 ] as const;
 
-export function TileOptionsSheet({ editing, onClose }: { editing: TileEditing; onClose: () => void }) {
+export function TileOptionsSheet({
+  editing,
+  onClose,
+}: {
+  editing: TileEditing;
+  onClose: () => void;
+}) {
   const { t } = useTranslation("layout");
   const format = useFormat();
   const { tileName } = useNames();
@@ -38,13 +44,20 @@ export function TileOptionsSheet({ editing, onClose }: { editing: TileEditing; o
             testID={layoutIds.unit}
             choices={["settings", ...units]}
             value={units.find((unit) => unit === tile.unit) ?? "settings"}
-            labelOf={(unit) => (unit === "settings" ? t("unitFromSettings") : format.unitLabel(unit))}
-            onChange={(unit) => editing.adjust(selected, { unit: unit === "settings" ? undefined : unit })}
+            labelOf={(unit) =>
+              unit === "settings" ? t("unitFromSettings") : format.unitLabel(unit)
+            }
+            onChange={(unit) =>
+              editing.adjust(selected, { unit: unit === "settings" ? undefined : unit })
+            }
           />
         </Section>
       )}
       {OptionsForm && (
-        <OptionsForm options={tile.options ?? {}} onChange={(options) => editing.adjust(selected, { options })} />
+        <OptionsForm
+          options={tile.options ?? {}}
+          onChange={(options) => editing.adjust(selected, { options })}
+        />
       )}
       {NUDGE_ROWS.map(({ title, nudges }) => (
         <Section key={title} title={t(title)}>

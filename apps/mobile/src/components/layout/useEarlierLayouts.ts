@@ -34,7 +34,9 @@ export function useEarlierLayouts(): EarlierLayout[] {
   function summary(changes: Change[]): string {
     const named = changes
       .slice(0, CHANGES_NAMED)
-      .map((change) => t(`change.${change.kind}`, { tile: "type" in change ? tileName(change.type) : "" }));
+      .map((change) =>
+        t(`change.${change.kind}`, { tile: "type" in change ? tileName(change.type) : "" }),
+      );
     const more = changes.length - named.length;
     return (more > 0 ? [...named, `+${more}`] : named).join(", ");
   }
@@ -48,8 +50,13 @@ export function useEarlierLayouts(): EarlierLayout[] {
   const entries = history.kept.map((entry): EarlierLayout => {
     const { id, name, keptAt, layout } = entry;
     const before = saves.find((save) => save.id < id)?.layout ?? SHIPPED;
-    const changed = layout.pages.findIndex((page) => !before.pages.some((old) => samePage(old, page)));
-    const parts = keptAt === null ? [t("earlier.shipped")] : [format.dateTime(keptAt), summary(changesBetween(before, layout))];
+    const changed = layout.pages.findIndex(
+      (page) => !before.pages.some((old) => samePage(old, page)),
+    );
+    const parts =
+      keptAt === null
+        ? [t("earlier.shipped")]
+        : [format.dateTime(keptAt), summary(changesBetween(before, layout))];
     return {
       id,
       name,

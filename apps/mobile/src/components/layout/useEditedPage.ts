@@ -12,7 +12,9 @@ const NO_PAGE = { tiles: [] };
 export function useEditedPage() {
   const dispatch = useDispatch();
   const layout = useAppSelector((state) => editedLayout(state.layout.history));
-  const index = useAppSelector((state) => Math.min(state.layout.pageIndex, layout.pages.length - 1));
+  const index = useAppSelector((state) =>
+    Math.min(state.layout.pageIndex, layout.pages.length - 1),
+  );
   return {
     layout,
     index,

@@ -1,5 +1,10 @@
 import { InputError } from "@packages/domain/errors/inputError";
-import { checkLayoutSize, LAYOUT_FAULTS, readLayout, writeLayout } from "@packages/domain/layout/layoutFile";
+import {
+  checkLayoutSize,
+  LAYOUT_FAULTS,
+  readLayout,
+  writeLayout,
+} from "@packages/domain/layout/layoutFile";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";

@@ -86,22 +86,58 @@ const initialState: LayoutState = {
 
 export const layoutReducer = createReducer(initialState, (builder) =>
   builder
-    .addCase(layoutsLoaded, pure((state, history) => ({ ...state, history, storage: "stored" })))
-    .addCase(storageChanged, pure((state, storage) => ({ ...state, storage })))
-    .addCase(pageShown, pure((state, pageIndex) => ({ ...state, pageIndex })))
-    .addCase(layoutEdited, pure((state, layout) => undoable(state, edit(state.history, layout))))
+    .addCase(
+      layoutsLoaded,
+      pure((state, history) => ({ ...state, history, storage: "stored" })),
+    )
+    .addCase(
+      storageChanged,
+      pure((state, storage) => ({ ...state, storage })),
+    )
+    .addCase(
+      pageShown,
+      pure((state, pageIndex) => ({ ...state, pageIndex })),
+    )
+    .addCase(
+      layoutEdited,
+      pure((state, layout) => undoable(state, edit(state.history, layout))),
+    )
     .addCase(
       pageReplaced,
       pure((state, { value: { index, page }, now }) => {
         const layout = withPage(editedLayout(state.history), index, page);
-        return { ...undoable(state, edit(keepDraft(state.history, now), layout)), pageIndex: index };
+        return {
+          ...undoable(state, edit(keepDraft(state.history, now), layout)),
+          pageIndex: index,
+        };
       }),
     )
-    .addCase(layoutReplaced, pure((state, { value, now }) => undoable(state, replace(state.history, value, now))))
-    .addCase(layoutRestored, pure((state, { now }) => undoable(state, restore(state.history, now))))
-    .addCase(layoutSaved, pure((state, { now }) => finished(state, save(state.history, now))))
-    .addCase(editingCancelled, pure((state, { now }) => finished(state, discardDraft(state.history, now))))
-    .addCase(layoutRenamed, pure((state, { id, name }) => changed(state, rename(state.history, id, name))))
-    .addCase(editUndone, pure((state) => stepped(state, "undo", "redo")))
-    .addCase(editRedone, pure((state) => stepped(state, "redo", "undo"))),
+    .addCase(
+      layoutReplaced,
+      pure((state, { value, now }) => undoable(state, replace(state.history, value, now))),
+    )
+    .addCase(
+      layoutRestored,
+      pure((state, { now }) => undoable(state, restore(state.history, now))),
+    )
+    .addCase(
+      layoutSaved,
+      pure((state, { now }) => finished(state, save(state.history, now))),
+    )
+    .addCase(
+      editingCancelled,
+      pure((state, { now }) => finished(state, discardDraft(state.history, now))),
+    )
+    .addCase(
+      layoutRenamed,
+      pure((state, { id, name }) => changed(state, rename(state.history, id, name))),
+    )
+    .addCase(
+      editUndone,
+      pure((state) => stepped(state, "undo", "redo")),
+    )
+    .addCase(
+      editRedone,
+      pure((state) => stepped(state, "redo", "undo")),
+    ),
 );

@@ -21,6 +21,7 @@ export type TileFrameProps = {
   label: string;
   /** A small line at the foot. In a low, wide tile it joins the label. */
   footer?: string;
+  footerFromHeight?: number;
   tone?: keyof typeof TONES;
   /** The content fills the whole card, with the label over it: for a drawing. */
   bleed?: boolean;
@@ -34,7 +35,7 @@ export function TileFrame(props: TileFrameProps) {
   const { width, height } = useTile();
   const padX = width < 100 ? 6 : 10;
   const padY = height < FOOTER_FROM_HEIGHT ? 2 : 5;
-  const footerBelow = Boolean(footer) && height >= FOOTER_FROM_HEIGHT;
+  const footerBelow = Boolean(footer) && height >= (props.footerFromHeight ?? FOOTER_FROM_HEIGHT);
   const textWidth = width - 2 * (BORDER + padX);
   const textHeight = 2 * padY + LABEL_HEIGHT * (footerBelow ? 2 : 1);
 

@@ -1,0 +1,115 @@
+import type { Trail, TrailPoint } from "@packages/domain/tracker/trail";
+import type { FeatureCollection } from "geojson";
+import { memo, useMemo } from "react";
+
+import { useIsLive } from "@/instruments/source";
+import { useInstrument } from "@/instruments/useInstrument";
+import { climbRuns } from "@/theme/climbRamp";
+import { useColors } from "@/theme/theme";
+import { HazardOverlay } from "../../airspace/HazardOverlay";
+import { TrafficOverlay } from "../../devices/TrafficOverlay";
+import { GeoLayer } from "../../map/GeoLayer";
+import { MapView } from "../../map/MapView";
+import { TaskOverlay } from "../../tasks/TaskOverlay";
+import { WindOverlay } from "../../wind/WindOverlay";
+import { PlanView, usePlanView } from "./PlanView";
+
+const ZOOM = 12.5;
+const ROUND = { "line-cap": "round", "line-join": "round" } as const;
+
+const Ribbon = memo(function Ribbon({ id, points }: { id: string; points: readonly TrailPoint[] }) {
+  const { outline } = useColors();
+  const data = useMemo(
+    (): FeatureCollection => ({
+      type: "FeatureCollection",
+      features: climbRuns(points).map((run) => ({
+        type: "Feature",
+        properties: { color: run.color },
+        geometry: { type: "LineString", coordinates: run.points.map(({ lat, lon }) => [lon, lat]) },
+      })),
+    }),
+    [points],
+  );
+  return (
+    <GeoLayer
+      id={id}
+      data={data}
+      layers={[
+        { type: "line", layout: ROUND, paint: { "line-color": outline, "line-width": 5.5 } },
+        {
+          type: "line",
+          layout: ROUND,
+          paint: { "line-color": ["get", "color"], "line-width": 3.5 },
+        },
+      ]}
+    />
+  );
+});
+
+/** The last thinned point before the recent track begins, where the two are joined. */
+function jointOf({ whole, recent }: Trail): TrailPoint | undefined {
+  const recentFromT = recent[0]?.t ?? 0;
+  for (let index = whole.length - 1; index >= 0; index--) {
+    const point = whole[index];
+    if (point && point.t <= recentFromT) return point;
+  }
+}
+
+/** The long, thinned track changes seldom; only the short one is sent to the map with each fix. */
+function Track() {
+  const { recent, joint } = useInstrument(({ trail }) => ({
+    recent: trail.recent,
+    joint: jointOf(trail),
+  }));
+  const { whole } = useInstrument(
+    ({ trail }) => ({ whole: trail.whole, joint: jointOf(trail) }),
+    (a, b) => a.joint === b.joint,
+  );
+  const older = useMemo(() => whole.filter(({ t }) => joint && t <= joint.t), [whole, joint]);
+  const newer = useMemo(() => (joint ? [joint, ...recent] : recent), [joint, recent]);
+  return (
+    <>
+      <Ribbon id="olderTrack" points={older} />
+      <Ribbon id="recentTrack" points={newer} />
+    </>
+  );
+}
+
+const Layers = memo(function Layers() {
+  const live = useIsLive();
+  return (
+    <>
+      <HazardOverlay />
+      <TaskOverlay />
+      <Track />
+      {live && <WindOverlay />}
+      {live && <TrafficOverlay />}
+    </>
+  );
+});
+
+/** It follows the pilot and takes no touches, so that a swipe across it turns the page. */
+function FollowingMap() {
+  const { trackUp, zoomSteps } = usePlanView();
+  const { fix, bearingDeg } = useInstrument(({ tracker }) => ({
+    fix: tracker.fix,
+    bearingDeg: trackUp ? (tracker.motion.trackDeg ?? 0) : 0,
+  }));
+  if (!fix) return null;
+  return (
+    <MapView
+      interactive={false}
+      camera={{ center: { lat: fix.lat, lon: fix.lon }, zoom: ZOOM + zoomSteps, bearingDeg }}
+    >
+      <Layers />
+    </MapView>
+  );
+}
+
+export function MapTile() {
+  return (
+    <PlanView>
+      <FollowingMap />
+    </PlanView>
+  );
+}

@@ -1,0 +1,64 @@
+import { READING_LIFE_MS } from "@packages/domain/altitude/sourceRules";
+import { SECOND_MS } from "@packages/domain/time/durations";
+import { latestT } from "@packages/domain/tracker/readings";
+import type { TrackerState } from "@packages/domain/tracker/tracker";
+import { useMemo } from "react";
+
+import { isAppVisible } from "@/platform/visibility";
+import { trackerNow } from "@/store/altitude/trackerClock";
+import { type InstrumentSource, useInstrumentSource } from "./source";
+import { useSelection } from "./useInstrument";
+
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+let ticks = 0;
+
+/** One timer serves every reading, and none runs while no reading is on screen. */
+function watchSeconds(onTick: () => void): () => void {
+  listeners.add(onTick);
+  timer ??= setInterval(() => {
+    if (!isAppVisible()) return;
+    ticks++;
+    for (const listener of listeners) listener();
+  }, SECOND_MS);
+  return () => {
+    listeners.delete(onTick);
+    if (listeners.size > 0) return;
+    clearInterval(timer);
+    timer = undefined;
+  };
+}
+
+function timed({ live, read, subscribe }: InstrumentSource) {
+  let last: { tracker: TrackerState; nowT: number; ticks: number } | null = null;
+  return {
+    read() {
+      const { tracker } = read();
+      if (last?.tracker !== tracker || last.ticks !== ticks) {
+        last = { tracker, nowT: live ? trackerNow(tracker) : latestT(tracker), ticks };
+      }
+      return last;
+    },
+    subscribe(onChange: () => void) {
+      const stops = live ? [subscribe(onChange), watchSeconds(onChange)] : [subscribe(onChange)];
+      return () => {
+        for (const stop of stops) stop();
+      };
+    },
+  };
+}
+
+/** `useInstrument` for what must expire, or count on, even when no sample arrives to say so. */
+export function useReading<Shown>(select: (tracker: TrackerState, nowT: number) => Shown): Shown {
+  const source = useInstrumentSource();
+  const ticking = useMemo(() => timed(source), [source]);
+  return useSelection(ticking, ({ tracker, nowT }) => select(tracker, nowT));
+}
+
+const LONGEST_INTERVAL_MS = 30 * SECOND_MS;
+
+/** A sparse recording keeps its fix until the next is due. */
+export function hasFreshFix({ fix, gate }: TrackerState, nowT: number): boolean {
+  const lifeMs = READING_LIFE_MS + Math.min(gate.intervalMs, LONGEST_INTERVAL_MS);
+  return fix !== null && nowT - fix.t <= lifeMs;
+}
