@@ -1,4 +1,4 @@
-import english from "@packages/i18n/locales/en/cockpit.json";
+import english from "@packages/i18n/locales/en/index";
 
 import { airspaceTiles } from "../airspace/tiles";
 import { altitudeTiles } from "../altitude/tiles";
@@ -20,7 +20,7 @@ const DEFINITIONS: TileDefinitions = {
 };
 
 export function isTileType(type: string): type is TileType {
-  return Object.hasOwn(english.tile, type);
+  return Object.hasOwn(english.cockpit.tile, type);
 }
 
 /** Undefined for a type that this release does not know. */
@@ -29,7 +29,7 @@ export function definitionOf(type: string): TileDefinition | undefined {
 }
 
 /** Every tile, in the gallery's order. */
-export const TILES = Object.keys(english.tile)
+export const TILES = Object.keys(english.cockpit.tile)
   .filter(isTileType)
   .flatMap((type) => {
     const definition = DEFINITIONS[type];

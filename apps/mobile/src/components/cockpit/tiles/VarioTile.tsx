@@ -76,17 +76,19 @@ export function VarioTile() {
   const { t } = useTranslation("cockpit");
   const format = useFormat();
   const { unit } = useTile();
-  const { average, ...shown } = useReading((tracker, nowT) => {
-    const { climbMs = null, averageMs = null } = readVario(tracker, nowT) ?? {};
+  const { average, fromGnss, ...shown } = useReading((tracker, nowT) => {
+    const { climbMs = null, averageMs = null, source } = readVario(tracker, nowT) ?? {};
     const climb = format.vario(climbMs, { unit });
     return {
       value: climb.value,
       unit: climb.unit,
+      fromGnss: source === "gnss",
       barMs: Math.round(10 * (climbMs ?? 0)) / 10,
       average: format.vario(averageMs, { unit }).value,
     };
   });
-  const [name, footer] = [t("tile.vario.name"), t("average", { value: average })];
+  const name = t(fromGnss ? "gnssVario" : "tile.vario.name");
+  const footer = t("average", { value: average });
 
   // In a tile of one row the average shares the label's line, which leaves the height to the value.
   return (
