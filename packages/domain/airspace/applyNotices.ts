@@ -1,0 +1,104 @@
+import { circle } from "./arc";
+import { NAUTICAL_MILE_M, nominalM } from "./limit";
+import { designatorsIn, outlinesIn } from "./noticeArea";
+import type { Notice } from "./readNotices";
+import { ALWAYS, type Ring, type Zone, zoneId } from "./zone";
+
+/** The Q line rounds its limits to this. */
+const LIMIT_SLACK_M = 35;
+/** An enclosing circle larger than this says nothing about where the area is. */
+const MAX_ROUGH_RADIUS_M = 50 * NAUTICAL_MILE_M;
+
+/** Restrictions, navigation warnings and activated control areas; never a deactivation. */
+function restricts({ code }: Notice): boolean {
+  return /^[RW].(?!CD|CN)|^A[CTZ]CA/.test(code);
+}
+
+function inForce(notices: readonly Notice[]): Notice[] {
+  const ended = new Set(notices.map(({ fir, ends }) => fir + ends));
+  const distinct = new Map(
+    notices.map((notice) => [notice.id + notice.schedule + notice.text, notice]),
+  );
+  return [...distinct.values()].filter(
+    (notice) => restricts(notice) && !ended.has(notice.fir + notice.id),
+  );
+}
+
+function remarkOf({ id, schedule, text }: Notice): string {
+  return [id, schedule, text].filter(Boolean).join("\n");
+}
+
+function zoneOf(notice: Notice, polygon: Ring, name = `NOTAM ${notice.id}`): Zone {
+  const { floor, ceiling, windows, code } = notice;
+  return {
+    id: zoneId(name, floor, ceiling, polygon),
+    name,
+    class: null,
+    type: code.startsWith("RP") ? "P" : /^(RD|W)/.test(code) ? "Q" : "N",
+    floor,
+    ceiling,
+    polygon,
+    windows,
+    byNotice: false,
+    roughOutline: false,
+    remarks: [remarkOf(notice)],
+  };
+}
+
+function reachesBeyond(notice: Notice, zone: Zone): boolean {
+  return (
+    nominalM(notice.ceiling) > nominalM(zone.ceiling) + LIMIT_SLACK_M ||
+    nominalM(notice.floor) < nominalM(zone.floor) - LIMIT_SLACK_M
+  );
+}
+
+function byDesignator(zones: readonly Zone[]): Map<string, Zone[]> {
+  const named = new Map<string, Zone[]>();
+  for (const zone of zones) {
+    const codes = designatorsIn(zone.name).flatMap(({ exact, loose }) => [exact, loose]);
+    for (const code of new Set(codes)) {
+      if (!named.get(code)?.push(zone)) named.set(code, [zone]);
+    }
+  }
+  return named;
+}
+
+/** The published zones, with the times that notices add to them, and the notices' own areas. */
+export function applyNotices(published: readonly Zone[], notices: readonly Notice[]): Zone[] {
+  const zones = new Map<string, Zone>();
+  /** A zone that is given twice is active whenever either says so. */
+  function add(zone: Zone): void {
+    const known = zones.get(zone.id);
+    const always = known?.windows === ALWAYS || zone.windows === ALWAYS;
+    const merged = known && {
+      ...known,
+      windows: always ? ALWAYS : [...known.windows, ...zone.windows],
+      byNotice: !always && (known.byNotice || zone.byNotice),
+      remarks: [...new Set([...known.remarks, ...zone.remarks])],
+    };
+    zones.set(zone.id, merged ?? zone);
+  }
+
+  published.forEach(add);
+  const current = inForce(notices);
+  const named = byDesignator(current.length > 0 ? published : []);
+
+  for (const notice of current) {
+    const matches = designatorsIn(notice.text).flatMap(
+      ({ exact, loose }) => named.get(exact) ?? named.get(loose) ?? [],
+    );
+    for (const zone of new Set(matches)) {
+      add({ ...zone, windows: notice.windows, remarks: [remarkOf(notice)] });
+      if (reachesBeyond(notice, zone)) add(zoneOf(notice, zone.polygon, `${zone.name} NOTAM`));
+    }
+    // A temporary area may name a published one only as a landmark.
+    if (matches.length > 0 && /^(R[RDP]|A)/.test(notice.code)) continue;
+
+    const outlines = outlinesIn(notice.text);
+    for (const outline of outlines) add(zoneOf(notice, outline));
+    if (outlines.length > 0 || matches.length > 0) continue;
+    const rough = { ...zoneOf(notice, circle(notice.centre, notice.radiusM)), roughOutline: true };
+    add(notice.radiusM > MAX_ROUGH_RADIUS_M ? { ...rough, type: "FIS" } : rough);
+  }
+  return [...zones.values()];
+}
