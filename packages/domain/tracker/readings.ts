@@ -18,7 +18,7 @@ export function latestT({ fix, barometer }: FlightState): number {
 }
 
 /** Sparse recordings keep a reading until the next is due. */
-function isFresh(flight: FlightState, t: number, nowT: number): boolean {
+export function isFresh(flight: FlightState, t: number, nowT: number): boolean {
   return nowT - t <= READING_LIFE_MS + Math.min(flight.gate.intervalMs, 6 * READING_LIFE_MS);
 }
 

@@ -10,8 +10,8 @@ import { useTranslation } from "react-i18next";
 
 import { useTile } from "@/components/cockpit/tile/useTile";
 import { useFormat } from "@/hooks/useFormat";
+import { useReading } from "@/instruments/useReading";
 import { AltitudeTile } from "./AltitudeTile";
-import { useReading } from "./useReading";
 
 function useWording() {
   const { t } = useTranslation("altitude");

@@ -11,8 +11,8 @@ import type { TrackerState } from "@packages/domain/tracker/tracker";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "@/hooks/useFormat";
+import { useReading } from "@/instruments/useReading";
 import { useAppSelector } from "@/store/hooks";
-import { useReading } from "./useReading";
 
 export type SourceFacts = {
   value: string;
