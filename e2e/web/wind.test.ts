@@ -129,3 +129,18 @@ test("a gust past the limit warns in flight", async ({ page }) => {
     /Gusts of 36\skm\/hLaunch ridge · from W/,
   );
 });
+
+test("the cockpit's tile shows the nearest station, or a chosen one", async ({ page }) => {
+  await installReceiver(page);
+  await openApp(page, server.url);
+  await press(page, "fly.flight");
+  await sendFixes(page, scriptedTrack([{ sec: 15, kmh: 35 }], { startT: Date.now() }));
+  await press(page, "cockpit.menu", "menu.edit", "layout.add", "layout.gallery.windStation");
+  const tile = page.getByTestId("tile.windStation").filter({ visible: true });
+  await expect(tile).toContainText(/Launch ridge.*22\/36/);
+
+  await press(page, "layout.options");
+  await page.getByTestId("wind.search").fill("lake shore");
+  await press(page, "wind.tileChoice", "sheet.close", "layout.save");
+  await expect(tile).toContainText("Lake shore");
+});
