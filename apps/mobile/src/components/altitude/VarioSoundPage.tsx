@@ -13,6 +13,9 @@ import { useVarioSound } from "./useVarioSound";
 /** A slider's steps carry rounding errors that would fall outside its own limits. */
 const tidy = (value: number) => Number(value.toFixed(2));
 
+/** The test slider counts from its left end, since the control draws a value of 0 there. */
+const TEST_RANGE_MS = 8;
+
 export function VarioSoundPage() {
   const { t } = useTranslation("altitude");
   const format = useFormat();
@@ -56,11 +59,11 @@ export function VarioSoundPage() {
       <SliderRow
         title={t("sound.test")}
         shown={format.vario(testClimbMs).text}
-        value={testClimbMs}
-        min={-8}
-        max={8}
+        value={testClimbMs + TEST_RANGE_MS}
+        min={0}
+        max={2 * TEST_RANGE_MS}
         step={0.1}
-        onChange={(climbMs) => test(tidy(climbMs))}
+        onChange={(position) => test(tidy(position - TEST_RANGE_MS))}
         testID={altitudeIds.soundTest}
       />
     </Page>
