@@ -4,23 +4,32 @@ import { BleManager, State } from "react-native-ble-plx";
 /** Before Android 12 a scan needs only the location permission. */
 const FIRST_ANDROID_THAT_ASKS = 31;
 
-async function askAndroid(): Promise<boolean> {
-  if (Number(Platform.Version) < FIRST_ANDROID_THAT_ASKS) return true;
+function androidPermissions() {
+  if (Platform.OS !== "android" || Platform.Version < FIRST_ANDROID_THAT_ASKS) return [];
   const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT } = PermissionsAndroid.PERMISSIONS;
-  const answers = await PermissionsAndroid.requestMultiple([BLUETOOTH_SCAN, BLUETOOTH_CONNECT]);
-  return Object.values(answers).every((answer) => answer === PermissionsAndroid.RESULTS.GRANTED);
+  return [BLUETOOTH_SCAN, BLUETOOTH_CONNECT];
 }
 
 /** iOS asks when the manager is first made, and reports a state once the pilot has answered. */
-function askIos(): Promise<boolean> {
+export function settledState(): Promise<State> {
   return new Promise((resolve) => {
     const subscription = new BleManager().onStateChange((state) => {
       if (state === State.Unknown || state === State.Resetting) return;
       subscription.remove();
-      resolve(state !== State.Unauthorized);
+      resolve(state);
     }, true);
   });
 }
 
-export const requestBluetoothPermission: (() => Promise<boolean>) | null =
-  Platform.OS === "android" ? askAndroid : askIos;
+export async function isBluetoothPermitted(): Promise<boolean> {
+  const granted = await Promise.all(
+    androidPermissions().map((name) => PermissionsAndroid.check(name)),
+  );
+  return granted.every(Boolean) && (await settledState()) !== State.Unauthorized;
+}
+
+export const requestBluetoothPermission: (() => Promise<boolean>) | null = async () => {
+  const permissions = androidPermissions();
+  if (permissions.length > 0) await PermissionsAndroid.requestMultiple(permissions);
+  return isBluetoothPermitted();
+};

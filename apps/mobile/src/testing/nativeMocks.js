@@ -42,3 +42,10 @@ jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
 }));
 jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
+jest.mock("react-native-ble-plx", () => {
+  const manager = {};
+  return {
+    State: jest.requireActual("react-native-ble-plx/src/TypeDefinition").State,
+    BleManager: jest.fn(() => manager),
+  };
+});

@@ -1,7 +1,8 @@
 import type { Screens } from "@/navigation/screen";
+import { DevicesPage } from "./DevicesPage";
 
 export type DevicesRoutes = { Devices: undefined };
 
 export const devicesScreens: Screens<DevicesRoutes> = {
-  Devices: { page: () => null, path: "devices" },
+  Devices: { page: DevicesPage, path: "devices" },
 };

@@ -10,8 +10,6 @@ import { api } from "@/api/client";
 import { startStore, store } from "@/store/store";
 import { WeatherPage } from "./WeatherPage";
 
-jest.mock("expo-intent-launcher", () => ({}));
-
 const PATIENT = { timeout: 30_000 };
 
 test("a build without a server says so, and shows wind once the pilot names one", async () => {

@@ -1,4 +1,6 @@
-import type { Saga } from "redux-saga";
+import { connectDevices, learnDeviceTypes } from "./connections";
+import { devicesSlice } from "./devicesSlice";
+import { feedBarometer, soundTrafficAlarm } from "./instruments";
 
-export const devicesReducers = {};
-export const devicesSagas: Saga[] = [];
+export const devicesReducers = { devices: devicesSlice.reducer };
+export const devicesSagas = [connectDevices, learnDeviceTypes, feedBarometer, soundTrafficAlarm];

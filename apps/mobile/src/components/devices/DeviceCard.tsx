@@ -1,0 +1,110 @@
+import { MOST_GLASSES_ROWS } from "@packages/domain/device/activeLook";
+import type { PairedDevice } from "@packages/domain/device/pairedDevice";
+import { targetsAt } from "@packages/domain/device/traffic";
+import { SECOND_MS } from "@packages/domain/time/durations";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useFormat } from "@/hooks/useFormat";
+import { useNow } from "@/hooks/useNow";
+import { usePreference } from "@/hooks/usePreference";
+import { GLASSES_VALUES, glassesValuesPreference } from "@/store/devices/devicePreferences";
+import { useAppSelector } from "@/store/hooks";
+import { devicesIds } from "@/testIds/devices";
+import { Badge } from "../common/Badge";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { DeleteButton } from "../common/DeleteButton";
+import { Stat } from "../common/Stat";
+import { SwitchRow } from "../common/SwitchRow";
+import { Text } from "../common/Text";
+
+const PERCENT = "%";
+const VOLTS = "V";
+
+function GlassesValues() {
+  const { t } = useTranslation("devices");
+  const [chosen, choose] = usePreference(glassesValuesPreference);
+  return (
+    <>
+      <Text variant="caption">{t("glassesHint")}</Text>
+      {GLASSES_VALUES.map((name) => (
+        <SwitchRow
+          key={name}
+          title={t(`value.${name}`)}
+          value={chosen.includes(name)}
+          disabled={!chosen.includes(name) && chosen.length >= MOST_GLASSES_ROWS}
+          onChange={(on) => choose(on ? [...chosen, name] : chosen.filter((each) => each !== name))}
+          testID={devicesIds.glassesValue(name)}
+        />
+      ))}
+    </>
+  );
+}
+
+type Props = { device: PairedDevice; onPrefer?: () => void; onForget: () => void };
+
+export function DeviceCard({ device, onPrefer, onForget }: Props) {
+  const { t } = useTranslation("devices");
+  const format = useFormat();
+  const now = useNow(SECOND_MS);
+  const status = useAppSelector((state) => state.devices.status[device.id]);
+  const heard = useAppSelector((state) => targetsAt(state.devices.traffic, now).length);
+  const seenT = status?.heardT ?? (status?.connected ? now : device.lastSeen);
+  const { hpa, climbMs, trafficT, batteryPercent, batteryVolts } = status?.connected ? status : {};
+
+  return (
+    <Card className="gap-3" testID={devicesIds.paired}>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="strong">{device.name}</Text>
+          <Text variant="caption">
+            {[
+              device.type && t(`type.${device.type}`),
+              seenT && t("lastSeen", { age: format.age(now - seenT) }),
+              status?.dropped && t("dropped", { lines: status.dropped }),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
+          </Text>
+        </View>
+        <Badge
+          accent={status?.connected}
+          label={t(status?.connected ? "connected" : "searching")}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {hpa !== undefined && (
+          <Stat label={t("pressure")} {...format.pressure(hpa, { decimals: 2 })} />
+        )}
+        {climbMs !== undefined && <Stat label={t("value.vario")} {...format.vario(climbMs)} />}
+        {trafficT !== undefined && <Stat label={t("aircraft")} value={format.number(heard)} />}
+        {batteryPercent !== undefined ? (
+          <Stat label={t("battery")} value={format.number(batteryPercent)} unit={PERCENT} />
+        ) : (
+          batteryVolts !== undefined && (
+            <Stat label={t("battery")} value={format.number(batteryVolts, 2)} unit={VOLTS} />
+          )
+        )}
+      </View>
+      {device.type === "glasses" && <GlassesValues />}
+      <View className="flex-row gap-3">
+        <DeleteButton
+          className="flex-1"
+          label={t("forget")}
+          onDelete={onForget}
+          testID={devicesIds.forget}
+        />
+        {onPrefer && (
+          <Button
+            className="flex-1"
+            variant="secondary"
+            label={t("prefer")}
+            onPress={onPrefer}
+            testID={devicesIds.prefer}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

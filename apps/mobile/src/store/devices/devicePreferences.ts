@@ -1,0 +1,24 @@
+import { pairedDeviceSchema } from "@packages/domain/device/pairedDevice";
+import { z } from "zod";
+
+import { definePreference } from "../preferences/definePreference";
+
+export const GLASSES_VALUES = [
+  "baroAlt",
+  "gnssAlt",
+  "vario",
+  "speed",
+  "glide",
+  "wind",
+  "clock",
+] as const;
+export type GlassesValue = (typeof GLASSES_VALUES)[number];
+
+/** In the pilot's order of preference. */
+export const pairedPreference = definePreference("devices.paired", z.array(pairedDeviceSchema), []);
+
+export const glassesValuesPreference = definePreference(
+  "devices.glassesValues",
+  z.array(z.enum(GLASSES_VALUES)),
+  ["gnssAlt", "vario", "speed"],
+);

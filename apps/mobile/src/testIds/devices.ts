@@ -1,0 +1,11 @@
+export const devicesIds = {
+  scan: "devices.scan",
+  found: "devices.found",
+  paired: "devices.paired",
+  prefer: "devices.prefer",
+  forget: "devices.forget",
+  bluetooth: (state: string) => `devices.bluetooth.${state}`,
+  glassesValue: (name: string) => `devices.glasses.${name}`,
+  radarTarget: "traffic.radar",
+  mapTarget: "traffic.map",
+};

@@ -1,0 +1,63 @@
+/** ActiveLook's commands. A frame is FF, command, format, its whole length, data, AA. */
+
+const SCREEN = { right: 303, top: 255 };
+const MARGIN = { side: 30, above: 25 };
+const ROW_HEIGHT = 70;
+const LABEL_FONT = { id: 1, height: 24 };
+const VALUE_FONT = 3;
+const UPRIGHT = 4;
+const BRIGHTEST = 15;
+const MOST_CHARACTERS = 20;
+
+export const MOST_GLASSES_ROWS = 3;
+export const FLOW = { go: 0x01, stop: 0x02 };
+
+function frame(command: number, data: number[] = []): number[] {
+  return [0xff, command, 0, data.length + 5, ...data, 0xaa];
+}
+
+const bigEndian = (...values: number[]) =>
+  values.flatMap((value) => [(value >> 8) & 0xff, value & 0xff]);
+
+/** The fonts hold only ASCII. */
+function ascii(words: string): number[] {
+  const plain = words
+    .replace(/[−–]/g, "-")
+    .replace(/\s/g, " ")
+    .replace(/[^ -~]/g, "?");
+  return [...plain.slice(0, MOST_CHARACTERS)].map((character) => character.charCodeAt(0));
+}
+
+export const activeLook = {
+  power: (on: boolean) => frame(0x00, [Number(on)]),
+  clear: () => frame(0x01),
+  grey: (level: number) => frame(0x30, [level]),
+  fill: (x0: number, y0: number, x1: number, y1: number) => frame(0x34, bigEndian(x0, y0, x1, y1)),
+  text: (x: number, y: number, font: number, words: string) =>
+    frame(0x37, [...bigEndian(x, y), UPRIGHT, font, BRIGHTEST, ...ascii(words), 0]),
+  hold: () => frame(0x39, [0]),
+  flush: () => frame(0x39, [1]),
+  releaseHolds: () => frame(0x39, [0xff]),
+};
+
+/** For a new connection, and after the glasses report a lost command, which may have been a flush. */
+export function resetGlasses(): number[] {
+  return [...activeLook.releaseHolds(), ...activeLook.power(true), ...activeLook.clear()];
+}
+
+export type GlassesRow = { label: string; value: string };
+
+/** One whole screen. The wearer's origin is bottom right, so x runs leftwards and y upwards. */
+export function drawGlasses(rows: readonly GlassesRow[]): number[] {
+  const left = SCREEN.right - MARGIN.side;
+  const texts = rows.slice(0, MOST_GLASSES_ROWS).flatMap(({ label, value }, row) => {
+    const top = SCREEN.top - MARGIN.above - row * ROW_HEIGHT;
+    return [
+      ...activeLook.text(left, top, LABEL_FONT.id, label),
+      ...activeLook.text(left, top - LABEL_FONT.height + 4, VALUE_FONT, value),
+    ];
+  });
+  // Older firmware shows a clear at once, which flickers; a black rectangle waits for the flush.
+  const erase = [...activeLook.grey(0), ...activeLook.fill(0, 0, SCREEN.right, SCREEN.top)];
+  return [...activeLook.hold(), ...erase, ...texts, ...activeLook.flush()];
+}
