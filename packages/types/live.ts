@@ -7,7 +7,7 @@ const MAX_SEQ = 200_000;
 const MAX_POINTS_IN_CALL = 5000;
 export const MAX_PHOTO_BYTES = 10_000_000;
 export const MAX_CLIP_BYTES = 30_000_000;
-export const MAX_CLIP_SEC = 15;
+export const MAX_CLIP_SEC = 10;
 
 const instantSchema = z.iso
   .datetime({ offset: true })

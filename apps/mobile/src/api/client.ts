@@ -1,8 +1,10 @@
-import axios from "axios";
+import axios, { type AxiosError } from "axios";
 import axiosRetry, { exponentialDelay } from "axios-retry";
 
+import { bearer, credentialKeeper } from "./credentials";
+
 /** Every call to the backend. Its address follows the pilot's setting. */
-export const api = axios.create({ timeout: 15_000 });
+export const api = axios.create({ timeout: 15_000, allowAbsoluteUrls: false });
 
 /**
  * For calls that arriving fixes repeat themselves. The client's own retries wait on timers,
@@ -10,9 +12,19 @@ export const api = axios.create({ timeout: 15_000 });
  */
 export const ONE_TRY = { "axios-retry": { retries: 0 } };
 
-api.interceptors.request.use((request) => {
+api.interceptors.request.use(async (request) => {
   if (!request.baseURL) throw new axios.AxiosError("No server is set.", "ERR_NO_SERVER");
+  if (request.headers.has("Authorization")) return request;
+  const credentials = await credentialKeeper.current().catch(() => null);
+  const isIssuer = credentials?.server === request.baseURL;
+  request.headers.set("Authorization", credentials && isIssuer ? bearer(credentials) : false);
   return request;
+});
+
+api.interceptors.response.use(undefined, (error: AxiosError) => {
+  const sent = error.config?.headers.get("Authorization");
+  if (error.response?.status === 401 && typeof sent === "string") credentialKeeper.onRefused(sent);
+  throw error;
 });
 
 axiosRetry(api, {

@@ -1,3 +1,8 @@
-import type { TileDefinitions } from "@/components/cockpit/tile/definition";
+import Camera from "lucide-react-native/icons/camera";
 
-export const liveTiles: TileDefinitions = {};
+import type { TileDefinitions } from "@/components/cockpit/tile/definition";
+import { CaptureTile } from "./CaptureTile";
+
+export const liveTiles: TileDefinitions = {
+  capture: { component: CaptureTile, icon: Camera, size: { w: 2, h: 1 }, group: "button" },
+};

@@ -1,4 +1,27 @@
-import type { Saga } from "redux-saga";
+import { keepCredentials, signOutWhenAsked } from "./accountSagas";
+import { feedLiveQueue } from "./feedSagas";
+import { liveSlice } from "./liveSlice";
+import { showOnLockScreen } from "./lockScreenSaga";
+import {
+  expectUploads,
+  keepProfile,
+  keepSendingMedia,
+  keepSendingPositions,
+  keepUploading,
+  watchForChances,
+} from "./sendSagas";
 
-export const liveReducers = {};
-export const liveSagas: Saga[] = [];
+export const liveReducers = { live: liveSlice.reducer };
+
+export const liveSagas = [
+  signOutWhenAsked,
+  keepCredentials,
+  feedLiveQueue,
+  expectUploads,
+  keepSendingPositions,
+  keepSendingMedia,
+  keepUploading,
+  keepProfile,
+  watchForChances,
+  showOnLockScreen,
+];

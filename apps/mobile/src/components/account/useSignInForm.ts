@@ -1,0 +1,39 @@
+import { loginSchema, MIN_PASSWORD_LENGTH, registerSchema } from "@packages/types/account";
+import { useFormik } from "formik";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { accountApi } from "@/api/accountApi";
+import { useAppSelector } from "@/store/hooks";
+import { pilotNamePreference } from "@/store/preferences/appPreferences";
+import { selectServerUrl } from "@/store/server";
+import { validateWith } from "../common/Field";
+import { useAccount } from "./useAccount";
+import { useServerCall } from "./useServerCall";
+
+export const SIGN_IN_MODES = ["login", "register"] as const;
+
+export function useSignInForm(onDone?: () => void) {
+  const { t } = useTranslation("account");
+  const [mode, setMode] = useState<(typeof SIGN_IN_MODES)[number]>("login");
+  const server = useAppSelector(selectServerUrl);
+  const displayName = useAppSelector(pilotNamePreference.select);
+  const { adopt } = useAccount();
+  const { run, busy, fault } = useServerCall();
+  const passwordHint = t("passwordHint", { length: MIN_PASSWORD_LENGTH });
+
+  const form = useFormik({
+    initialValues: { email: "", password: "", displayName },
+    validate:
+      mode === "login"
+        ? validateWith(loginSchema)
+        : validateWith(registerSchema, { password: passwordHint }),
+    onSubmit: (values) =>
+      run(async () => {
+        await adopt(server, await accountApi[mode](server, values));
+        onDone?.();
+      }),
+  });
+
+  return { form, mode, setMode, passwordHint, busy, fault };
+}

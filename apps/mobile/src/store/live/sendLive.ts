@@ -1,0 +1,85 @@
+import type { MediaFilesPort } from "@packages/platform/mediaFiles";
+import { mediaUrlSchema, receiptSchema } from "@packages/types/live";
+import { z } from "zod";
+
+import { api, ONE_TRY } from "@/api/client";
+import { actingAs, type Credentials } from "@/api/credentials";
+import { isFinalRefusal, statusOf } from "@/api/refusal";
+import { type LiveSession, liveQueueRepository as queue } from "@/repositories/liveQueueRepository";
+
+const POINTS_IN_CALL = 500;
+
+const openedSchema = z.object({ token: z.string() });
+const storedMediaSchema = z.object({ mediaUrl: mediaUrlSchema });
+
+/** Makes one call for the session. Resolves to false when it has nothing more to say. */
+async function sendNext(session: LiveSession, credentials: Credentials): Promise<boolean> {
+  const { flightId, visibility } = session;
+  const options = { ...actingAs(credentials), ...ONE_TRY };
+
+  if (session.openedAs !== visibility) {
+    const opening = { visibility, startedAt: new Date(session.startedAt).toISOString() };
+    const { data } = await api.put(`/live/${flightId}`, opening, options);
+    await queue.markOpened(flightId, visibility, openedSchema.parse(data).token);
+    return true;
+  }
+
+  const unsent = await queue.unsent(session, POINTS_IN_CALL);
+  const last = unsent.at(-1);
+  if (last) {
+    const points = unsent.map((point) => ({
+      flightId,
+      ...point,
+      t: new Date(point.t).toISOString(),
+    }));
+    const { data } = await api.post(`/live/${flightId}/points`, { points }, options);
+    const { accepted, duplicates } = receiptSchema.parse(data);
+    const stored = new Set([...accepted, ...duplicates]);
+    if (!unsent.every(({ seq }) => stored.has(seq))) throw new Error("Points went unacknowledged.");
+    await queue.markSent(flightId, last.seq);
+    // Fixes that came during the call wait for their turn, or a slow link would never rest.
+    return unsent.length === POINTS_IN_CALL || session.state === "closed";
+  }
+
+  if (session.state === "closed") {
+    await api.post(`/live/${flightId}/end`, {}, options);
+    await queue.markFinished(flightId);
+  }
+  return false;
+}
+
+/** Empties the account's queue, oldest seq first. Rejects when it is worth trying again. */
+export async function sendPositions(credentials: Credentials) {
+  const sessions = await queue.unfinished(credentials.userId);
+  let refused = false;
+  for (const first of sessions) {
+    try {
+      // Read afresh for each call, so that a switch to private goes before the next points.
+      let session: LiveSession | null = first;
+      while (session && (await sendNext(session, credentials))) {
+        session = await queue.session(first.flightId);
+      }
+    } catch (error) {
+      if (!isFinalRefusal(statusOf(error))) throw error;
+      await queue.refuse(first.flightId);
+      refused ||= first.state === "open";
+    }
+  }
+  return { refused, inFlight: sessions.some(({ state }) => state === "open") };
+}
+
+/** Sends one waiting photo or clip. Null when none waits. */
+export async function sendNextMedia(credentials: Credentials, files: MediaFilesPort) {
+  const media = await queue.nextMedia(credentials.userId);
+  if (!media) return null;
+  const { baseURL, headers } = actingAs(credentials);
+  const url = api.getUri({ baseURL, url: `/live/${media.flightId}/media/${media.id}` });
+  const reply = media.abandoned ? null : await files.send(media.id, url, headers);
+  if (reply && reply.status !== 200 && !isFinalRefusal(reply.status)) {
+    throw new Error(`The server answered ${reply.status}.`);
+  }
+  const stored = reply?.status === 200 ? storedMediaSchema.parse(JSON.parse(reply.body)) : null;
+  await queue.settleMedia(media, stored?.mediaUrl ?? null);
+  await files.discard(media.id);
+  return stored ? "pinned" : "dropped";
+}

@@ -1,0 +1,46 @@
+export const accountIds = {
+  mode: "account.mode",
+  email: "account.email",
+  password: "account.password",
+  newPassword: "account.newPassword",
+  displayName: "account.displayName",
+  submit: "account.submit",
+  fault: "account.fault",
+  saveProfile: "account.saveProfile",
+  changePassword: "account.changePassword",
+  download: "account.download",
+  signOut: "account.signOut",
+  delete: "account.delete",
+  confirm: "account.confirm",
+};
+
+export const uploadIds = {
+  sheet: "upload.sheet",
+  title: "upload.title",
+  privacy: "upload.privacy",
+  guide: "upload.guide",
+  submit: "upload.submit",
+  skip: "upload.skip",
+  resume: "upload.resume",
+  state: "upload.state",
+  request: "upload.request",
+  remove: "upload.remove",
+};
+
+export const liveIds = {
+  status: "live.status",
+  mode: "live.mode",
+  continue: "live.continue",
+  link: "live.link",
+  share: "live.share",
+  renew: "live.renew",
+  confirmRenew: "live.confirmRenew",
+  capture: "live.capture",
+  pastedLink: "follow.link",
+  openLink: "follow.open",
+  publicFlight: "follow.flight",
+  map: "follow.map",
+  age: "follow.age",
+  altitude: "follow.altitude",
+  pin: "follow.pin",
+};

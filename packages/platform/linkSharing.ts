@@ -1,0 +1,1 @@
+export type LinkSharingPort = { share: (url: string) => Promise<"shared" | "copied"> };
