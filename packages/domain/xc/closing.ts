@@ -34,8 +34,8 @@ export function closingFinder(track: Cluster): ClosingFinder {
       const highM = chordM(halves[1], other);
       const near = lowM < highM ? halves[0] : halves[1];
       const far = lowM < highM ? halves[1] : halves[0];
-      const nearM = lowM < highM ? lowM : highM;
-      const farM = lowM < highM ? highM : lowM;
+      const nearM = Math.min(lowM, highM);
+      const farM = Math.max(lowM, highM);
       if (halveStarts) {
         visit(near, other, nearM);
         visit(far, other, farM);

@@ -28,7 +28,7 @@ export function stretchOf(points: readonly Point[], from: Point, to: Point): Str
     const pointY = point.y - y;
     const pointZ = point.z - z;
     const along = (pointX * lineX + pointY * lineY + pointZ * lineZ) / lengthSquared;
-    if (along > walked) walked = along < 1 ? along : 1;
+    if (along > walked) walked = Math.min(along, 1);
     const offX = pointX - walked * lineX;
     const offY = pointY - walked * lineY;
     const offZ = pointZ - walked * lineZ;
