@@ -1,11 +1,11 @@
 import { type Analysis, analyse } from "../analysis/analyse";
 import { eventLog } from "../analysis/eventLog";
+import type { Sliced } from "../time/slices";
 import type { RecordingKind } from "../track/recordingKind";
 import type { StoredSample } from "../tracker/samples";
 import { type TrackedRecording, type TrackOptions, trackInSlices } from "../tracker/summary";
 import { initialTracker, stepTracker, type TrackerState } from "../tracker/tracker";
 import { EMPTY_TRAIL, extendTrail, type Trail } from "../tracker/trail";
-import type { Sliced } from "../xc/slices";
 import { type ReplayTrack, replayTrack } from "./replayTrack";
 import { indexAt } from "./timeline";
 

@@ -61,7 +61,6 @@ export function strandsOf(
   if (!origin) return [];
   const metresPerLon = METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
   const strands: Strand[] = [];
-  let strand: Strand | null = null;
   let drawn = origin;
   let drawnIndex = first;
   let leg = 0;
@@ -69,7 +68,7 @@ export function strandsOf(
   function draw(index: number): void {
     const knot = index > drawnIndex ? knotAt(track, drawnIndex, index) : null;
     if (!knot) return;
-    strand?.knots.push(knot);
+    strands[strands.length - 1]?.knots.push(knot);
     drawn = fixes[index] ?? drawn;
     drawnIndex = index;
   }
@@ -79,11 +78,10 @@ export function strandsOf(
     const fix = fixes[index] ?? origin;
     while (fix.t > (legs[leg]?.end ?? fix.t)) leg++;
     const kind = fix.t - previous.t > gapMs ? "gap" : (legs[leg]?.travel ?? "walk");
-    if (kind !== strand?.kind) {
+    if (kind !== strands[strands.length - 1]?.kind) {
       draw(index - 1);
       const start = knotAt(track, index - 1, index - 1);
-      strand = { kind, knots: start ? [start] : [] };
-      strands.push(strand);
+      strands.push({ kind, knots: start ? [start] : [] });
     }
     const east = (fix.lon - drawn.lon) * metresPerLon;
     const north = (fix.lat - drawn.lat) * METRES_PER_DEGREE;

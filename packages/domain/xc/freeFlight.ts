@@ -1,5 +1,5 @@
+import type { Sliced } from "../time/slices";
 import { TOLERANCE } from "./rules";
-import type { Sliced } from "./slices";
 import { chordM, type Place, type Point, pathM } from "./space";
 import { type Stretch, stretchOf } from "./stretch";
 

@@ -2,8 +2,8 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { destination } from "../geo/sphere";
+import { runInSlices, runToEnd } from "../time/slices";
 import { scoreFlights } from "./scoreFlights";
-import { runInSlices, runToEnd } from "./slices";
 import { placeInSpace, surfaceM } from "./space";
 
 const ALPS = { lat: 46.5, lon: 7.9 };

@@ -1,6 +1,6 @@
+import type { Sliced } from "../time/slices";
 import { bestFreeRoute } from "./freeFlight";
 import { POINTS_PER_KM, triangleKind } from "./rules";
-import type { Sliced } from "./slices";
 import { type Point, pathM, placeInSpace, surfaceM } from "./space";
 import { bestTriangle, type Triangle } from "./triangle";
 import type { RoutePoint, XcScore } from "./xcScore";

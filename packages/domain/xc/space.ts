@@ -1,5 +1,5 @@
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE } from "../geo/sphere";
-import type { Sliced } from "./slices";
+import type { Sliced } from "../time/slices";
 import type { RoutePoint } from "./xcScore";
 
 export type Place = { readonly x: number; readonly y: number; readonly z: number };

@@ -1,9 +1,9 @@
 import FlatQueue from "flatqueue";
 
+import type { Sliced } from "../time/slices";
 import { type Closing, closingFinder } from "./closing";
 import { type Cluster, clusterOf, halvesOf, isSingle } from "./cluster";
 import { FAI_SIDE_SHARE, TOLERANCE, triangleScore } from "./rules";
-import type { Sliced } from "./slices";
 import { chordM, type Point } from "./space";
 
 /*
