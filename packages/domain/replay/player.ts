@@ -1,7 +1,7 @@
 import type { ReplayTrack } from "./replayTrack";
 import { clamp, indexAt, type TimeSpan, windowAt } from "./timeline";
 
-export const PLAY_RATES = [1, 2, 4, 8, 16, 32, 64] as const;
+const PLAY_RATES = [1, 2, 4, 8, 16, 32, 64] as const;
 
 export type Playback = {
   /** The one cursor. */
@@ -54,4 +54,10 @@ export function zoom(playback: Playback, { whole }: Track, factor: number): Play
   const { t, window } = playback;
   const share = (t - window.start) / (lengthOf(window) || 1);
   return { ...playback, window: windowAt(whole, lengthOf(window) / factor, t, share) };
+}
+
+/** Moves to the start of `span`, and fills the chart with it. */
+export function frame(playback: Playback, { whole }: Track, span: TimeSpan): Playback {
+  const window = windowAt(whole, lengthOf(span) * 1.2, (span.start + span.end) / 2);
+  return { ...playback, t: clamp(span.start, window.start, window.end), window };
 }

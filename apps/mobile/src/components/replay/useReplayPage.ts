@@ -1,0 +1,82 @@
+import { openReplay, type Replay } from "@packages/domain/replay/openReplay";
+import { runInSlices } from "@packages/domain/time/slices";
+import type { Flight } from "@packages/domain/track/flight";
+import type { Segment } from "@packages/domain/tracker/segments";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "@/hooks/useFormat";
+import { useLoaded } from "@/hooks/useLoaded";
+import { useNotice } from "@/hooks/useNotice";
+import { usePreference } from "@/hooks/usePreference";
+import { useRouteParams } from "@/navigation/useRouteParams";
+import { pauseForScreen } from "@/platform/pauseForScreen";
+import { FLIGHTS, flightRepository } from "@/repositories/flightRepository";
+import { utcPreference } from "./preferences";
+
+export type MarkSegment = (takeoffT: number, mark: Segment["mark"]) => Promise<void>;
+
+const BUSY_MS = 30;
+
+/** A pause costs a timer's delay, so slices are run together until the screen is due a frame. */
+export function pauseWhenDue(): () => Promise<void> | undefined {
+  let since = performance.now();
+  return () => {
+    if (performance.now() - since < BUSY_MS) return;
+    return pauseForScreen().then(() => {
+      since = performance.now();
+    });
+  };
+}
+
+async function loadReplay(flightId: string): Promise<Replay | null> {
+  const flight = await flightRepository.find(flightId);
+  if (!flight) return null;
+  const samples = await flightRepository.samplesOf(flight.id);
+  return runInSlices(openReplay(samples, flight.kind), pauseWhenDue());
+}
+
+export function useReplayPage() {
+  const { t } = useTranslation(["replay", "common"]);
+  const { flightId } = useRouteParams<"Replay">();
+  const format = useFormat();
+  const notify = useNotice();
+  const [utc] = usePreference(utcPreference);
+  const [marking, setMarking] = useState(false);
+  const { data: flight } = useLoaded(
+    useCallback(() => flightRepository.find(flightId), [flightId]),
+    FLIGHTS,
+  );
+  const loaded = useLoaded(useCallback(() => loadReplay(flightId), [flightId]));
+
+  async function mark(marked: Flight, ...[takeoffT, mark]: Parameters<MarkSegment>) {
+    if (marking) return;
+    setMarking(true);
+    const markT = loaded.data?.track.whole.end ?? takeoffT;
+    await flightRepository
+      .addInput(marked, { kind: "segmentMark", t: markT, takeoffT, mark })
+      .catch(() => notify(t("common:error.save")));
+    loaded.reload();
+    setMarking(false);
+  }
+
+  const flights = loaded.data?.analysis.segments.filter(({ groundTravel }) => !groundTravel) ?? [];
+  const startT = flights[0]?.start ?? flight?.startedAt;
+  const date = startT === undefined ? null : format.date(startT, { utc });
+  const ended = flight?.state === "ended" || flight?.state === "uploaded";
+  const markSegment: MarkSegment | null = ended ? (...change) => mark(flight, ...change) : null;
+  return {
+    flight,
+    loaded,
+    markSegment,
+    title: flight?.title || date || t("title"),
+    subtitle: [
+      flight?.title && date,
+      startT !== undefined && format.time(startT, { utc }),
+      flights.length > 1 && t("flights", { number: flights.length }),
+      flight?.origin === "practice" && t("practice"),
+    ]
+      .filter(Boolean)
+      .join(" · "),
+  };
+}
