@@ -49,7 +49,8 @@ function SizedPager({ pages, index, onTurn, width, height }: Props & Box) {
       loop={false}
       animation={SNAP}
       onConfigurePanGesture={configureSwipe}
-      onSnapToItem={onTurn}
+      // It also reports the moves made above, and those are no news.
+      onSnapToItem={(to) => focused && to === carousel.current?.getCurrentIndex() && onTurn(to)}
       renderItem={({ item, index: at }) => (
         <View style={{ paddingHorizontal: TILE_GAP }}>
           {Math.abs(at - index) <= 1 && (

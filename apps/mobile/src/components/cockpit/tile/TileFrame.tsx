@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import { memo, type ReactNode, useMemo } from "react";
 import { Pressable, Text, View } from "react-native";
 
 import { cn } from "@/theme/cn";
@@ -16,8 +16,11 @@ const BORDER = 1;
 const LABEL_HEIGHT = 14;
 /** Below this height, a footer would take the room that the value needs. */
 const FOOTER_FROM_HEIGHT = 72;
+/** A strip this low, as in landscape, has its label beside the value. */
+const BESIDE_BELOW_HEIGHT = 52;
+const LABEL_SHARE = 0.42;
 
-export type TileFrameProps = {
+type TileFrameProps = {
   label: string;
   /** A small line at the foot. In a low, wide tile it joins the label. */
   footer?: string;
@@ -35,23 +38,36 @@ export function TileFrame(props: TileFrameProps) {
   const { width, height } = useTile();
   const padX = width < 100 ? 6 : 10;
   const padY = height < FOOTER_FROM_HEIGHT ? 2 : 5;
-  const footerBelow = Boolean(footer) && height >= (props.footerFromHeight ?? FOOTER_FROM_HEIGHT);
-  const textWidth = width - 2 * (BORDER + padX);
-  const textHeight = 2 * padY + LABEL_HEIGHT * (footerBelow ? 2 : 1);
+  const inner = { width: width - 2 * (BORDER + padX), height: height - 2 * (BORDER + padY) };
+  const beside = !bleed && height < BESIDE_BELOW_HEIGHT && width > 2.5 * height;
+  const ownLine = beside || height >= (props.footerFromHeight ?? FOOTER_FROM_HEIGHT);
+  const heading = footer && !ownLine && width > 150 ? `${label} · ${footer}` : label;
+  const lines = footer && ownLine ? 2 : 1;
+  const labelWidth = beside ? Math.round(inner.width * LABEL_SHARE) : inner.width;
 
-  const bodyWidth = bleed ? width - 2 * BORDER : textWidth;
-  const bodyHeight = Math.max(0, height - 2 * BORDER - (bleed ? 0 : textHeight));
+  const room = beside
+    ? { width: inner.width - labelWidth - padX, height: inner.height }
+    : { width: inner.width, height: Math.max(0, inner.height - lines * LABEL_HEIGHT) };
+  const bodyWidth = bleed ? width - 2 * BORDER : room.width;
+  const bodyHeight = bleed ? height - 2 * BORDER : room.height;
   const body = useMemo(() => ({ width: bodyWidth, height: bodyHeight }), [bodyWidth, bodyHeight]);
 
-  const frame = cn("justify-between overflow-hidden rounded-xl border", TONES[tone]);
+  const frame = cn(
+    "justify-between overflow-hidden rounded-xl border",
+    beside && "flex-row items-center",
+    TONES[tone],
+  );
   const style = { width, height, paddingHorizontal: padX, paddingVertical: padY };
-  const heading = footer && !footerBelow && width > 150 ? `${label} · ${footer}` : label;
+  const foot = footer && ownLine ? <TileLabel text={footer} width={labelWidth} /> : null;
   const content = (
     <TileBodyContext value={body}>
       {bleed && <View className="absolute inset-0">{children}</View>}
-      <TileLabel text={heading} width={textWidth} />
+      <View pointerEvents="none">
+        <TileLabel text={heading} width={labelWidth} />
+        {beside && foot}
+      </View>
       {!bleed && <View style={body}>{children}</View>}
-      {footer && footerBelow ? <TileLabel text={footer} width={textWidth} /> : null}
+      {!beside && foot}
     </TileBodyContext>
   );
 
@@ -72,7 +88,7 @@ export function TileFrame(props: TileFrameProps) {
 }
 
 /** Small capitals that shrink a little before they are cut. */
-export function TileLabel({ text, width }: { text: string; width: number }) {
+export const TileLabel = memo(function TileLabel({ text, width }: { text: string; width: number }) {
   const fitting = width / (widthEms(text.toUpperCase()) * 0.94 || 1);
   return (
     <Text
@@ -84,10 +100,9 @@ export function TileLabel({ text, width }: { text: string; width: number }) {
         lineHeight: LABEL_HEIGHT,
         letterSpacing: 0.3,
         maxWidth: width,
-        pointerEvents: "none",
       }}
     >
       {text}
     </Text>
   );
-}
+});

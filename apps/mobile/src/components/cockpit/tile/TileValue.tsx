@@ -6,10 +6,11 @@ import { type ColorName, FONTS, useColors } from "@/theme/theme";
 import { fitValue, UNIT_GAP, widthEms } from "./fitText";
 import { useTileBody } from "./useTile";
 
+const LARGEST_DASHES = 40;
 const SYMBOL_EMS = 0.66;
 const SYMBOL_GAP_EMS = 0.1;
 
-export type TileValueProps = {
+type TileValueProps = {
   value: string;
   unit?: string;
   /** Draws a square symbol before the figure, such as an arrow. */
@@ -24,7 +25,8 @@ export function TileValue({ value, symbol, color = "ink", testID, ...props }: Ti
   const colors = useColors();
   const unit = value === DASHES ? "" : (props.unit ?? "");
   const ems = Math.max(widthEms(value), 1.2) + (symbol ? SYMBOL_EMS + SYMBOL_GAP_EMS : 0);
-  const { fontSize, unitSize, unitBelow } = fitValue(body, ems, unit);
+  const { unitSize, unitBelow, ...fit } = fitValue(body, ems, unit);
+  const fontSize = value === DASHES ? Math.min(fit.fontSize, LARGEST_DASHES) : fit.fontSize;
 
   return (
     <View

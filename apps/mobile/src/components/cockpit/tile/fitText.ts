@@ -19,7 +19,7 @@ const MIN_FONT_SIZE = 10;
 /** Digits are 0.7 em tall, so the font may be a little larger than the room. */
 const FONT_PER_HEIGHT = 1.08;
 /** The unit moves below the figure only when that makes the figure clearly larger. */
-const WORTH_STACKING = 1.2;
+const WORTH_STACKING = 1.12;
 
 export type Fit = { fontSize: number; unitSize: number; unitBelow: boolean };
 

@@ -75,14 +75,14 @@ function Track() {
   );
 }
 
-const Layers = memo(function Layers() {
+const Layers = memo(function Layers({ zoom }: { zoom: number }) {
   const live = useIsLive();
   return (
     <>
       <HazardOverlay />
       <TaskOverlay />
       <Track />
-      {live && <WindOverlay />}
+      {live && <WindOverlay zoom={zoom} />}
       {live && <TrafficOverlay />}
     </>
   );
@@ -101,7 +101,7 @@ function FollowingMap() {
       interactive={false}
       camera={{ center: { lat: fix.lat, lon: fix.lon }, zoom: ZOOM + zoomSteps, bearingDeg }}
     >
-      <Layers />
+      <Layers zoom={ZOOM + zoomSteps} />
     </MapView>
   );
 }

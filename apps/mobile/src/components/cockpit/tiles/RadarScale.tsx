@@ -9,62 +9,69 @@ import type { Box } from "../tile/useTile";
 
 const WIDEST_SPACING_DP = 110;
 const RINGS = [1, 2, 3];
-const RIM = 16;
-const LABEL = { fontFamily: FONTS.semibold, fontSize: 11, textAnchor: "middle" } as const;
+const RIM = 14;
+const LABEL = { fontFamily: FONTS.semibold, fontSize: 12 };
+const WIND_BADGE = { radius: 21, at: 29, fromSize: 110 };
 
+/** The legend is in a corner, where the track seldom covers it. */
 export const RangeRings = memo(function RangeRings(props: Box & { metresPerDp: number }) {
   const { width, height, metresPerDp } = props;
   const { muted } = useColors();
   const format = useFormat();
   const { spacingM, unit } = ringSpacing(WIDEST_SPACING_DP * metresPerDp, format.units);
 
-  return RINGS.map((ring) => {
-    const radius = (ring * spacingM) / metresPerDp;
-    return (
-      <G key={ring} transform={`translate(${width / 2} ${height / 2})`}>
-        <Circle r={radius} fill="none" stroke={muted} strokeOpacity={0.3} />
-        {radius < width / 2 - 10 && (
-          <Text {...LABEL} textAnchor="start" x={4 - radius} y={4} fill={muted}>
-            {format.distance(ring * spacingM, { unit, decimals: 0 }).text}
-          </Text>
-        )}
-      </G>
-    );
-  });
+  return (
+    <>
+      {RINGS.map((ring) => (
+        <Circle
+          key={ring}
+          cx={width / 2}
+          cy={height / 2}
+          r={(ring * spacingM) / metresPerDp}
+          fill="none"
+          stroke={muted}
+          strokeOpacity={0.3}
+        />
+      ))}
+      <Circle cx={14} cy={height - 14} r={5} fill="none" stroke={muted} />
+      <Text {...LABEL} x={24} y={height - 10} fill={muted}>
+        {format.distance(spacingM, { unit, decimals: 0 }).text}
+      </Text>
+    </>
+  );
 });
 
 type BearingProps = Box & { upDeg: number; windFromDeg: number | null };
 
-/** North, and an arrow that blows in from the windward edge. */
+/** North, and in the top corner an arrow that points downwind. */
 export const RadarBearings = memo(function RadarBearings(props: BearingProps) {
   const { width, height, upDeg, windFromDeg } = props;
-  const { muted, ink, mapGround } = useColors();
+  const { muted, ink, surface } = useColors();
   const format = useFormat();
-  const radius = Math.min(width, height) / 2 - RIM;
-  if (radius < 2 * RIM) return null;
+  const shorter = Math.min(width, height);
+  if (shorter < WIND_BADGE.fromSize) return null;
+  const radius = shorter / 2 - RIM;
   const north = -upDeg * RADIANS_PER_DEGREE;
 
   return (
-    <G transform={`translate(${width / 2} ${height / 2})`}>
+    <>
       <Text
         {...LABEL}
-        fontSize={13}
-        x={radius * Math.sin(north)}
-        y={4 - radius * Math.cos(north)}
+        textAnchor="middle"
+        x={width / 2 + radius * Math.sin(north)}
+        y={height / 2 + 4 - radius * Math.cos(north)}
         fill={muted}
       >
         {format.compassPoint(0)}
       </Text>
       {windFromDeg !== null && (
-        <Path
-          d="M-3 0H3V16H10L0 32L-10 16H-3Z"
-          transform={`rotate(${windFromDeg - upDeg}) translate(0 ${-radius - 6})`}
-          fill={ink}
-          stroke={mapGround}
-          strokeWidth={1.5}
-          strokeLinejoin="round"
-        />
+        <G
+          transform={`translate(${WIND_BADGE.at} ${WIND_BADGE.at}) rotate(${windFromDeg - upDeg})`}
+        >
+          <Circle r={WIND_BADGE.radius} fill={surface} />
+          <Path d="M-3 -15H3V0H10L0 16L-10 0H-3Z" fill={ink} />
+        </G>
       )}
-    </G>
+    </>
   );
 });
