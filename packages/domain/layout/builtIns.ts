@@ -66,8 +66,8 @@ const SCREENS: Record<BuiltInId, Placing[]> = {
   ],
   thermalRadar: [
     ["vario", 0, 0, 2, 1],
-    ["baroAlt", 2, 0, 2, 1],
-    ["radar", 0, 1, 4, 6, { trackUp: true }],
+    ["gnssAlt", 2, 0, 2, 1],
+    ["radar", 0, 1, 4, 6],
     ["traffic", 0, 7, 2, 1],
     ["mute", 2, 7, 1, 1],
     ["menu", 3, 7, 1, 1],

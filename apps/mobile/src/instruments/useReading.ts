@@ -1,6 +1,5 @@
-import { READING_LIFE_MS } from "@packages/domain/altitude/sourceRules";
 import { SECOND_MS } from "@packages/domain/time/durations";
-import { latestT } from "@packages/domain/tracker/readings";
+import { isFresh, latestT } from "@packages/domain/tracker/readings";
 import type { TrackerState } from "@packages/domain/tracker/tracker";
 import { useMemo } from "react";
 
@@ -55,10 +54,6 @@ export function useReading<Shown>(select: (tracker: TrackerState, nowT: number) 
   return useSelection(ticking, ({ tracker, nowT }) => select(tracker, nowT));
 }
 
-const LONGEST_INTERVAL_MS = 30 * SECOND_MS;
-
-/** A sparse recording keeps its fix until the next is due. */
-export function hasFreshFix({ fix, gate }: TrackerState, nowT: number): boolean {
-  const lifeMs = READING_LIFE_MS + Math.min(gate.intervalMs, LONGEST_INTERVAL_MS);
-  return fix !== null && nowT - fix.t <= lifeMs;
+export function hasFreshFix(tracker: TrackerState, nowT: number): boolean {
+  return tracker.fix !== null && isFresh(tracker, tracker.fix.t, nowT);
 }

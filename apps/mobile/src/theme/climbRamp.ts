@@ -1,11 +1,11 @@
 /** Sink is blue and climb runs from yellow to red. Draw it with an outline. */
 export const CLIMB_RAMP = [
-  { fromMs: Number.NEGATIVE_INFINITY, color: "#3b82f6" },
+  { fromMs: Number.NEGATIVE_INFINITY, color: "#4a90f8" },
   { fromMs: -2, color: "#7dd3fc" },
   { fromMs: -0.5, color: "#e7e5e4" },
   { fromMs: 0.2, color: "#facc15" },
   { fromMs: 1, color: "#f97316" },
-  { fromMs: 2, color: "#ef4444" },
+  { fromMs: 2, color: "#f74a50" },
 ] as const;
 
 const UNKNOWN_CLIMB = CLIMB_RAMP[2].color;

@@ -1,5 +1,5 @@
 import { canRestore } from "@packages/domain/layout/history";
-import { useNavigation } from "@react-navigation/native";
+import { getFocusedRouteNameFromRoute, useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 import { useDispatch } from "react-redux";
 
@@ -11,6 +11,7 @@ import {
   layoutRestored,
   layoutSaved,
 } from "@/store/layout/layoutSlice";
+import { flightScreenOf } from "../fly/flightScreen";
 
 /** The toolbar's commands. Leaving by the system's Back keeps unsaved changes for the next time. */
 export function useEditor() {
@@ -19,10 +20,17 @@ export function useEditor() {
   const { history, storage, undo, redo } = useAppSelector((state) => state.layout);
   const [saving, setSaving] = useState(false);
 
-  const leave = useCallback(
-    () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate("Home")),
-    [navigation],
-  );
+  const flying = useAppSelector((state) => state.recording.flight?.kind);
+
+  const leave = useCallback(() => {
+    const below = navigation.getState()?.routes.at(-2);
+    // After a reload only Home is below, though the pilot came from the instruments.
+    const reloaded =
+      !below || (below.name === "Home" && getFocusedRouteNameFromRoute(below) !== "settings");
+    if (!reloaded) return navigation.goBack();
+    const home = { name: "Home" } as const;
+    navigation.reset({ routes: flying ? [home, { name: flightScreenOf(flying) }] : [home] });
+  }, [navigation, flying]);
 
   // The editor closes once the save is on disk, and stays open if it failed.
   useEffect(() => {

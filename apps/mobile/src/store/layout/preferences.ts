@@ -27,7 +27,8 @@ const appearanceSchema = z.object({
   tipColor: color.catch(MARKER_COLORS.amber),
   pilotShape: z.enum(PILOT_SHAPES).catch("round"),
   pilotColor: color.catch(MARKER_COLORS.white),
-  lineColor: color.catch(MARKER_COLORS.black),
+  /** Null follows the theme. */
+  lineColor: color.nullable().catch(null),
   lineWidth: within(APPEARANCE_RANGES.lineWidth).catch(2),
   lineLength: within(APPEARANCE_RANGES.lineLength).catch(60),
 });

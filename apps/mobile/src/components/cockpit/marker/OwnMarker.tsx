@@ -2,16 +2,15 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
-import { usePreference } from "@/hooks/usePreference";
 import { useCompass } from "@/instruments/useCompass";
 import { useInstrument } from "@/instruments/useInstrument";
-import { appearancePreference } from "@/store/layout/preferences";
 import { cockpitIds } from "@/testIds/cockpit";
 import { outlineOf } from "@/theme/markerColors";
 import { Puck } from "./Puck";
+import { useAppearance } from "./useAppearance";
 
 const GlideLine = memo(function GlideLine() {
-  const [{ lineColor, lineWidth, lineLength, puckSize }] = usePreference(appearancePreference);
+  const { lineColor, lineWidth, lineLength, puckSize } = useAppearance().look;
   if (lineLength === 0) return null;
   const width = lineWidth + 4;
   const line = {
@@ -44,7 +43,7 @@ function Turned({ deg, testID, children }: { deg: number; testID?: string; child
  * where the glider is going, so the angle between them is the drift.
  */
 export const OwnMarker = memo(function OwnMarker({ trackUp }: { trackUp: boolean }) {
-  const [{ puckSize }] = usePreference(appearancePreference);
+  const { puckSize } = useAppearance().look;
   const compassDeg = useCompass();
   const trackDeg = useInstrument(
     ({ tracker: { motion } }) => motion.trackDeg && Math.round(motion.trackDeg),

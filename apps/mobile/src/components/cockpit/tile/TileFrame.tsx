@@ -13,6 +13,7 @@ const TONES = {
 };
 
 const BORDER = 1;
+const LABEL_SIZE = { min: 8.5, max: 11.5 };
 const LABEL_HEIGHT = 14;
 /** Below this height, a footer would take the room that the value needs. */
 const FOOTER_FROM_HEIGHT = 72;
@@ -87,19 +88,23 @@ export function TileFrame(props: TileFrameProps) {
   );
 }
 
+type LabelProps = { text: string; width: number; wraps?: boolean };
+
 /** Small capitals that shrink a little before they are cut. */
-export const TileLabel = memo(function TileLabel({ text, width }: { text: string; width: number }) {
-  const fitting = width / (widthEms(text.toUpperCase()) * 0.94 || 1);
+export const TileLabel = memo(function TileLabel({ text, width, wraps }: LabelProps) {
+  const unbroken = wraps ? text.toUpperCase().split(" ") : [text.toUpperCase()];
+  const fitting = width / (Math.max(...unbroken.map(widthEms)) || 1);
   return (
     <Text
       allowFontScaling={false}
-      numberOfLines={1}
+      numberOfLines={wraps ? 2 : 1}
       className="font-semibold text-muted uppercase"
       style={{
-        fontSize: Math.max(9, Math.min(11.5, fitting)),
+        fontSize: Math.max(LABEL_SIZE.min, Math.min(LABEL_SIZE.max, fitting)),
         lineHeight: LABEL_HEIGHT,
-        letterSpacing: 0.3,
+        letterSpacing: fitting > LABEL_SIZE.max ? 0.3 : 0,
         maxWidth: width,
+        textAlign: wraps ? "center" : "left",
       }}
     >
       {text}
