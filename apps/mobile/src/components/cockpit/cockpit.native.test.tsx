@@ -2,7 +2,7 @@ import { editedLayout } from "@packages/domain/layout/history";
 import { scriptedTrack } from "@packages/domain/testing/scriptedTrack";
 import { initialTracker, stepTracker } from "@packages/domain/tracker/tracker";
 import { EMPTY_TRAIL, extendTrail } from "@packages/domain/tracker/trail";
-import { i18n } from "@packages/i18n/i18n";
+import { i18n, switchLanguage } from "@packages/i18n/i18n";
 import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { watchHeadingAsync } from "expo-location";
@@ -13,7 +13,7 @@ import { AppState } from "react-native";
 import { Provider } from "react-redux";
 
 import { InstrumentSourceContext } from "@/instruments/source";
-import { startStore, store } from "@/store/store";
+import { store } from "@/store/store";
 import { EditableGrid } from "../layout/EditableGrid";
 import { useTileEditing } from "../layout/useTileEditing";
 import { TileGrid } from "./TileGrid";
@@ -84,7 +84,9 @@ const pageOf = (...types) => ({
   tiles: types.map((type, row) => ({ type, x: 0, y: 2 * row, w: 4, h: 2 })),
 });
 
-beforeAll(() => startStore(), 120_000);
+const Editor = () => <EditableGrid editing={useTileEditing()} grid={GRID} />;
+
+beforeAll(() => switchLanguage("en"));
 
 test("a fix renders only tiles whose shown value changed, and none of a hidden page", () => {
   const source = flownSource(false);
@@ -110,6 +112,7 @@ test("a fix renders only tiles whose shown value changed, and none of a hidden p
 
 test("a tile that throws, and one of unknown type, leave the others working", () => {
   const logged = jest.spyOn(console, "error").mockImplementation(() => {});
+  const Glide = cockpitTiles.glide.component;
   const broken = jest.spyOn(cockpitTiles.glide, "component").mockImplementation(() => {
     throw new Error("broken");
   });
@@ -119,7 +122,7 @@ test("a tile that throws, and one of unknown type, leave the others working", ()
   expect(screen.getByTestId("tile.constructor")).toHaveTextContent(/Needs a newer app/);
   expect(screen.getByTestId("value.speed")).toHaveTextContent("36");
 
-  broken.mockRestore();
+  broken.mockImplementation(Glide);
   logged.mockRestore();
   fireEvent.press(screen.getByText("Failed. Tap to retry"));
   expect(screen.getByTestId("value.glide")).toHaveTextContent("10.0");
@@ -156,7 +159,6 @@ test("the puck follows the track, then the compass, which stops with the screen"
 });
 
 test("a screen reader can move and resize a tile", async () => {
-  const Editor = () => <EditableGrid editing={useTileEditing()} grid={GRID} />;
   show(flownSource(false), <Editor />);
   for (const actionName of ["right", "taller"]) {
     const tile = screen.getByLabelText(/^Vario, column/);
