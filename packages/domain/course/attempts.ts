@@ -66,3 +66,15 @@ export function stepAttempts(
     .filter((attempt, at, all) => attempt.reachedT.length !== all[at - 1]?.reachedT.length);
   return [lead, ...others];
 }
+
+/** What an attempt at `before` is worth on `after`: the turnpoints up to the first that changed. */
+export function carriedOver(attempt: Attempt, before: Task, after: Task): Attempt | undefined {
+  const changed = before.turnpoints.findIndex((was, at) => {
+    const now = after.turnpoints[at];
+    return now?.lat !== was.lat || now.lon !== was.lon || now.radius !== was.radius;
+  });
+  const reachedT = changed < 0 ? attempt.reachedT : attempt.reachedT.slice(0, changed);
+  const { first, start } = planOf(after);
+  if (before.id !== after.id || reachedT.length <= first) return undefined;
+  return { reachedT, startT: reachedT.length > (start ?? 0) ? attempt.startT : null };
+}

@@ -38,7 +38,8 @@ describe.skipIf(!hasSamples)("real competitions", () => {
       const local = (t) => t && isoTime(t + expected.utcOffsetSeconds * 1000).slice(11, 19);
       expect(planOf(task).distanceM / 1000).toBeCloseTo(expected.taskKm_recomputed, 2);
       for (const { pilot, startLocal, essLocal_recomputed, distanceKm } of expected.pilots) {
-        const { fixes } = await readIgc(readSample(`competitions/${name}/${pilot}.igc`));
+        const igc = readSample(`competitions/${name}/${pilot}.igc`);
+        const fixes = igc.includes("\nB") ? (await readIgc(igc)).fixes : [];
         const { startT, essT, goalT, distanceM } = measurePerformance(task, fixes, { wing });
         expect(local(essT), pilot).toBe(essLocal_recomputed ?? null);
         expect(goalT !== null, pilot).toBe(essT !== null);
