@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 export const MAX_TURNPOINTS = 60;
-export const MAX_GATES = 48;
+const MAX_GATES = 48;
 export const MAX_NAME_LENGTH = 100;
 
 export const TASK_TYPES = ["race", "elapsed", "hikefly"] as const;
@@ -49,7 +49,7 @@ const fieldsSchema = z.object({
   turnpoints: z.array(turnpointSchema).min(2).max(MAX_TURNPOINTS),
 });
 
-export const TASK_RULES = {
+const TASK_RULES = {
   launchFirst: "Only the first turnpoint can be the launch.",
   oneStart: "A task has one start, which comes before goal.",
   essAfterStart: "A task has one end of speed section, which comes after the start.",
@@ -58,7 +58,11 @@ export const TASK_RULES = {
   gatesInOrder: "The start gates must be in order.",
   deadlineAfterStart: "The deadline must be after the start.",
 };
-export type TaskRule = keyof typeof TASK_RULES;
+type TaskRule = keyof typeof TASK_RULES;
+
+export function isTaskRule(name: unknown): name is TaskRule {
+  return typeof name === "string" && Object.hasOwn(TASK_RULES, name);
+}
 
 function brokenRules(task: z.infer<typeof fieldsSchema>): [TaskRule, (string | number)[]][] {
   const broken: [TaskRule, (string | number)[]][] = [];

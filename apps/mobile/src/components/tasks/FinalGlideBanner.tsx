@@ -1,3 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { taskIds } from "@/testIds/tasks";
+import { Text } from "../common/Text";
+import { useFinalGlide } from "./useFinalGlide";
+
 export function FinalGlideBanner() {
-  return null;
+  const { t } = useTranslation("tasks");
+  const { reaches, flying, text, basis } = useFinalGlide();
+  if (!reaches || !flying) return null;
+  return (
+    <View
+      pointerEvents="none"
+      testID={taskIds.finalGlideBanner}
+      className="items-center rounded-xl border-2 border-good bg-goodSoft px-3 py-1"
+    >
+      <Text tabular variant="title" className="text-center text-good">
+        {t("onFinalGlide", { margin: text })}
+      </Text>
+      <Text variant="label">{basis}</Text>
+    </View>
+  );
 }

@@ -1,4 +1,5 @@
-import type { Saga } from "redux-saga";
+import { announceCourse } from "./courseAlerts";
+import { rememberCourse, supplyCourseInputs } from "./inputSagas";
 
 export const tasksReducers = {};
-export const tasksSagas: Saga[] = [];
+export const tasksSagas = [supplyCourseInputs, rememberCourse, announceCourse];
