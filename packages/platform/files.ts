@@ -3,6 +3,7 @@ export type PickedFile = {
   /** Known before reading, so that an oversized file is refused unread. */
   sizeBytes: number;
   read: () => Promise<Uint8Array>;
+  readPart: (offset: number, length: number) => Promise<Uint8Array>;
 };
 
 export type SharedFile = { name: string; mimeType: string; content: Uint8Array | string };
@@ -12,4 +13,9 @@ export type FilesPort = {
   pick: (options?: { multiple?: boolean }) => Promise<PickedFile[]>;
   /** Opens the share sheet on a phone and downloads the file in a browser. */
   share: (file: SharedFile) => Promise<void>;
+  /** For a file too large for memory. It is shared if `fill` resolves to true. */
+  shareInParts: (
+    file: Omit<SharedFile, "content">,
+    fill: (append: (part: Uint8Array) => void) => Promise<boolean>,
+  ) => Promise<void>;
 };

@@ -10,6 +10,7 @@ export type IgcHeaders = {
   writtenByUs: boolean;
   kind: RecordingKind;
   practice: boolean;
+  signed: boolean;
 };
 
 export const RECORDER_TYPE = "Glider Flight Tracking";
@@ -26,6 +27,7 @@ export function blankHeaders(): IgcHeaders {
     writtenByUs: false,
     kind: "flight",
     practice: false,
+    signed: false,
   };
 }
 

@@ -9,7 +9,7 @@ import { clearMissingAltitudes } from "./zeroAltitudes";
 
 export const MAX_IGC_BYTES = 50_000_000;
 
-export type IgcErrorCode = "tooLarge" | "notIgc" | "noFixes" | "noDate";
+type IgcErrorCode = "tooLarge" | "notIgc" | "noFixes" | "noDate";
 
 export type IgcFile = {
   /** The UTC date in the header, as YYYY-MM-DD. */
@@ -20,6 +20,8 @@ export type IgcFile = {
   /** From our own L lines; any other file is an ordinary flight. */
   kind: RecordingKind;
   practice: boolean;
+  /** It has a G line. Whether that is valid, only the recorder's maker can tell. */
+  signed: boolean;
   /** Every well-formed fix in file order. The tracker judges the doubtful ones. */
   fixes: Fix[];
   /** B lines that were malformed or held no position. */
@@ -30,6 +32,7 @@ const LINE_FEED = 10;
 const CARRIAGE_RETURN = 13;
 const SPACE = 32;
 const FIX_RECORD = 66;
+const SIGNATURE_RECORD = 71;
 const HEADER_RECORD = 72;
 const EXTENSION_RECORD = 73;
 const NOTE_RECORD = 76;
@@ -64,6 +67,8 @@ function readLines(bytes: Uint8Array): [IgcHeaders, DraftFix[], skippedLines: nu
       const fix = readFixLine(bytes, start, end, extensions);
       if (fix) fixes.push(fix);
       else skippedLines++;
+    } else if (record === SIGNATURE_RECORD) {
+      headers.signed = true;
     } else if (record === HEADER_RECORD && textLines++ < MOST_TEXT_LINES) {
       readHeaderLine(headers, lineText(bytes, start, end));
     } else if (record === EXTENSION_RECORD && textLines++ < MOST_TEXT_LINES) {
@@ -79,11 +84,15 @@ function refuse(code: IgcErrorCode, message: string): never {
   throw new InputError(code, message);
 }
 
+export function checkIgcSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_IGC_BYTES) refuse("tooLarge", "The file is over 50 MB.");
+}
+
 /** Reads leniently. Asynchronous because ellipsoid heights need the geoid grid to be loaded. */
 export async function readIgc(bytes: Uint8Array): Promise<IgcFile> {
-  if (bytes.length > MAX_IGC_BYTES) refuse("tooLarge", "The file is over 50 MB.");
+  checkIgcSize(bytes.length);
   const [headers, fixes, skippedLines] = readLines(bytes);
-  const { date, pilot, glider, site, kind, practice } = headers;
+  const { date, pilot, glider, site, kind, practice, signed } = headers;
   if (fixes.length === 0) {
     if (date === null) refuse("notIgc", "This is not an IGC file: it has no date and no fixes.");
     refuse("noFixes", "The IGC file has no fixes (B lines).");
@@ -94,7 +103,7 @@ export async function readIgc(bytes: Uint8Array): Promise<IgcFile> {
   clearMissingAltitudes(fixes, "baroAlt");
   clearMissingAltitudes(fixes, "gnssAlt");
   if (headers.ellipsoidHeights) await convertToGeoid(fixes);
-  return { date, pilot, glider, site, kind, practice, fixes, skippedLines };
+  return { date, pilot, glider, site, kind, practice, signed, fixes, skippedLines };
 }
 
 async function convertToGeoid(fixes: DraftFix[]): Promise<void> {

@@ -13,7 +13,7 @@ type Extension = {
 const padded = (value: number, width: number) => String(value).padStart(width, "0");
 
 /** Ten-thousandths of a minute. Rounding before the split keeps 46.9999999 from giving 60 minutes. */
-const fineMinutes = (deg: number) => Math.round(Math.abs(deg) * 600_000);
+export const fineMinutes = (deg: number) => Math.round(Math.abs(deg) * 600_000);
 const hasFinerDigits = (fix: Fix) => fineMinutes(fix.lat) % 10 > 0 || fineMinutes(fix.lon) % 10 > 0;
 
 const EXTENSIONS: Extension[] = [

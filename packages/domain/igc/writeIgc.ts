@@ -47,7 +47,7 @@ export function igcFileName(firstFixT: number, numberOfDay?: number): string {
   return `${utcDate(firstFixT)}-${MAKER}-${SERIAL}-${twoDigits(numberOfDay)}.IGC`;
 }
 
-/** An unsigned IGC file. `fixes` are in time order, as `exportedFixes` gives them. */
+/** An unsigned IGC file. `fixes` are in time order, as `sharedFixes` gives them. */
 export function writeIgc(fixes: readonly Fix[], details: IgcDetails): string {
   const [first] = fixes;
   if (!first) throw new InputError("noFixes", "The recording has no fixes to export.");

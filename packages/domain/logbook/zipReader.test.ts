@@ -8,9 +8,11 @@ import { listZip } from "./zipReader";
 import { createZipWriter } from "./zipWriter";
 
 function written(contents) {
-  const zip = createZipWriter();
-  const chunks = contents.flatMap((bytes, at) => zip.add(`é/${at}`, bytes));
-  return new Uint8Array(Buffer.concat([...chunks, ...zip.end()]));
+  const parts = [];
+  const zip = createZipWriter((part) => parts.push(part));
+  for (const [at, bytes] of contents.entries()) zip.add(`é/${at}`, bytes);
+  zip.end();
+  return new Uint8Array(Buffer.concat(parts));
 }
 
 async function unpacked(archive, maxBytes = 1e6) {

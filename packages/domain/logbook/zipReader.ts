@@ -36,7 +36,8 @@ type DirectoryRow = {
   offset: number;
 };
 
-const damaged = () => new InputError("archiveDamaged", "The archive is damaged or incomplete.");
+export const damagedArchive = () =>
+  new InputError("archiveDamaged", "The archive is damaged or incomplete.");
 const tooLarge = () => new InputError("archiveTooLarge", "The archive unpacks to too much data.");
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
@@ -45,7 +46,7 @@ export async function isZip(source: ByteSource): Promise<boolean> {
 }
 
 function readExactly(source: ByteSource, offset: number, length: number): Promise<Uint8Array> {
-  if (offset + length > source.size) throw damaged();
+  if (offset + length > source.size) throw damagedArchive();
   return source.read(offset, length);
 }
 
@@ -56,7 +57,7 @@ async function readDirectory(source: ByteSource): Promise<DirectoryRow[]> {
   const tail = viewOf(await source.read(source.size - tailBytes, tailBytes));
   let end = tailBytes - END_BYTES;
   while (end >= 0 && tail.getUint32(end, true) !== END_SIGNATURE) end--;
-  if (end < 0) throw damaged();
+  if (end < 0) throw damagedArchive();
   const count = tail.getUint16(end + 10, true);
   const length = tail.getUint32(end + 12, true);
   if (count > MAX_ZIP_ENTRIES || length > MAX_DIRECTORY_BYTES) throw tooLarge();
@@ -66,7 +67,7 @@ async function readDirectory(source: ByteSource): Promise<DirectoryRow[]> {
   const rows: DirectoryRow[] = [];
   for (let at = 0; rows.length < count; ) {
     const nameAt = at + DIRECTORY_ROW_BYTES;
-    if (nameAt > length || view.getUint32(at, true) !== DIRECTORY_SIGNATURE) throw damaged();
+    if (nameAt > length || view.getUint32(at, true) !== DIRECTORY_SIGNATURE) throw damagedArchive();
     const nameEnd = nameAt + view.getUint16(at + 28, true);
     rows.push({
       name: strFromU8(directory.subarray(nameAt, nameEnd)),
@@ -95,7 +96,7 @@ function inflate(packed: Uint8Array, declaredBytes: number): Uint8Array {
       stream.push(packed.subarray(at, next), next >= packed.length);
     }
   } catch {
-    throw damaged();
+    throw damagedArchive();
   }
   return bytes;
 }
@@ -113,7 +114,7 @@ async function readEntry(source: ByteSource, row: DirectoryRow, maxBytes: number
   const skipped = ENTRY_HEADER_BYTES + header.getUint16(26, true) + header.getUint16(28, true);
   const packed = await readExactly(source, row.offset + skipped, row.packedBytes);
   const bytes = row.method === STORED ? packed : inflate(packed, row.bytes);
-  if (crcOf(bytes) !== row.crc) throw damaged();
+  if (crcOf(bytes) !== row.crc) throw damagedArchive();
   return bytes;
 }
 

@@ -1,43 +1,49 @@
-import { Zip, ZipDeflate } from "fflate";
+import { deflateSync, Zip, ZipPassThrough } from "fflate";
 
 import { InputError } from "../errors/inputError";
 import { MAX_ZIP_BYTES, MAX_ZIP_ENTRIES } from "./zipReader";
 
-export type ZipWriter = {
-  /** Each call gives the next bytes of the archive, so only one entry is ever in memory. */
-  add: (name: string, bytes: Uint8Array) => Uint8Array[];
-  end: () => Uint8Array[];
-};
+const DEFLATED = 8;
 
-export function createZipWriter(): ZipWriter {
-  const chunks: Uint8Array[] = [];
+/** The zip keeps every entry for its directory, and a ZipDeflate would keep its buffers too. */
+class PackedEntry extends ZipPassThrough {
+  override compression = DEFLATED;
+
+  protected override process(bytes: Uint8Array): void {
+    // The quickest level, since a phone packs in JavaScript.
+    this.ondata(null, deflateSync(bytes, { level: 1 }), true);
+  }
+}
+
+/** Passes the zip to `append` piece by piece, so that only one entry is ever in memory. */
+export function createZipWriter(append: (part: Uint8Array) => void) {
+  const parts: Uint8Array[] = [];
   let entries = 0;
   let size = 0;
-  const zip = new Zip((error, chunk) => {
+  const zip = new Zip((error, part) => {
     if (error) throw error;
-    size += chunk.length;
-    chunks.push(chunk);
+    size += part.length;
+    parts.push(part);
   });
 
-  function drain(): Uint8Array[] {
+  function flush(): void {
     if (size > MAX_ZIP_BYTES || entries > MAX_ZIP_ENTRIES) {
       throw new InputError("archiveTooLarge", "The logbook does not fit into one archive.");
     }
-    return chunks.splice(0);
+    for (const part of parts.splice(0)) append(part);
   }
 
   return {
-    add(name, bytes) {
-      // Higher levels take several times as long on a phone, for a few per cent.
-      const entry = new ZipDeflate(name, { level: 1 });
+    add(name: string, bytes: Uint8Array): void {
+      const entry = new PackedEntry(name);
       zip.add(entry);
       entry.push(bytes, true);
       entries++;
-      return drain();
+      flush();
     },
-    end() {
+    end(): void {
       zip.end();
-      return drain();
+      flush();
     },
   };
 }

@@ -1,7 +1,8 @@
 import type { Screens } from "@/navigation/screen";
+import { TotalsPage } from "./TotalsPage";
 
 export type LogbookRoutes = { LogbookTotals: undefined };
 
 export const logbookScreens: Screens<LogbookRoutes> = {
-  LogbookTotals: { page: () => null, path: "totals" },
+  LogbookTotals: { page: TotalsPage, path: "totals" },
 };

@@ -10,7 +10,8 @@ import { actingAs, type Credentials } from "@/api/credentials";
 import { isFinalRefusal, statusOf } from "@/api/refusal";
 import { flightRepository } from "@/repositories/flightRepository";
 import { type StoredUpload, uploadRepository } from "@/repositories/uploadRepository";
-import { flightAsIgc, keepDownload } from "./flightFiles";
+import { flightAsIgc } from "@/store/logbook/flightFiles";
+import { keepDownload } from "./flightFiles";
 
 const FLIGHTS_IN_PAGE = 200;
 
@@ -44,7 +45,7 @@ async function send(upload: StoredUpload, credentials: Credentials): Promise<Fli
     origin: flight.origin,
     taskId: flight.taskId,
     inputs: samples.filter((sample) => sample.kind !== "fix"),
-    igcBase64: fromUint8Array(await flightAsIgc(flight)),
+    igcBase64: fromUint8Array((await flightAsIgc(flight.id)).bytes),
   };
   return serverFlightSchema.parse((await api.post("/flights", body, options)).data).id;
 }

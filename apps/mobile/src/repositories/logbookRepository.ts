@@ -1,0 +1,127 @@
+import type { FlightDetails, LogbookEntry } from "@packages/domain/logbook/entry";
+import type { TrackFacts } from "@packages/domain/logbook/figures";
+import { DAY_MS } from "@packages/domain/time/durations";
+import type { Flight } from "@packages/domain/track/flight";
+import type { FlightId } from "@packages/domain/track/ids";
+import { type XcScore, xcScoreSchema } from "@packages/domain/xc/xcScore";
+
+import { announceChange } from "@/db/changes";
+import { database, type Sql } from "@/db/database";
+import { FLIGHTS } from "./flightRepository";
+
+/** Announced for figures and scores, which concern fewer screens than FLIGHTS does. */
+export const LOGBOOK = "logbook";
+
+type Flag = "recording" | "practice" | "signed";
+type EntryRow = Omit<LogbookEntry, Flag | "figures" | "score"> &
+  Record<Flag, number> & { figures: string | null; distanceKm: number | null; points: number };
+
+const JOINED = "flights JOIN logbook ON flight_id = id";
+const ENDED = "state IN ('ended', 'uploaded')";
+const ENTRIES = `
+  SELECT id, kind, started_at AS startedAt, title, glider, notes, site, signed, figures,
+    state = 'recording' AS recording, practice OR origin = 'practice' AS practice,
+    score ->> 'distanceKm' AS distanceKm, score ->> 'points' AS points
+  FROM ${JOINED} WHERE state != 'armed'`;
+
+function entryOf({ distanceKm, points, ...row }: EntryRow): LogbookEntry {
+  return {
+    ...row,
+    recording: row.recording === 1,
+    practice: row.practice === 1,
+    signed: row.signed === 1,
+    figures: row.figures === null ? null : JSON.parse(row.figures),
+    score: distanceKm === null ? null : { distanceM: distanceKm * 1000, points },
+  };
+}
+
+async function ids(where: string): Promise<FlightId[]> {
+  const sql = `SELECT id FROM ${JOINED} WHERE ${where} ORDER BY started_at DESC`;
+  return (await database.all<{ id: FlightId }>(sql)).map(({ id }) => id);
+}
+
+export const logbookRepository = {
+  /** Newest first. */
+  list: async () =>
+    (await database.all<EntryRow>(`${ENTRIES} ORDER BY started_at DESC`)).map(entryOf),
+
+  async find(id: FlightId): Promise<LogbookEntry | null> {
+    const row = await database.first<EntryRow>(`${ENTRIES} AND id = ?`, [id]);
+    return row && entryOf(row);
+  },
+
+  endedIds: () => ids(ENDED),
+  unscoredIds: () => ids(`${ENDED} AND summary IS NOT NULL AND score IS NULL`),
+
+  /** The flight's number among those of its UTC day, from 1. */
+  async numberOfDay({ startedAt, origin }: Flight): Promise<number> {
+    const row = await database.first<{ earlier: number }>(
+      "SELECT count(*) AS earlier FROM flights WHERE started_at >= ? AND started_at < ? AND origin = ?",
+      [startedAt - (startedAt % DAY_MS), startedAt, origin],
+    );
+    return (row?.earlier ?? 0) + 1;
+  },
+
+  async saveDetails(id: FlightId, { title, glider, notes }: FlightDetails): Promise<void> {
+    await database.transaction(async (sql) => {
+      await sql.run("UPDATE flights SET title = ? WHERE id = ?", [title, id]);
+      await sql.run("UPDATE logbook SET glider = ?, notes = ? WHERE flight_id = ?", [
+        glider,
+        notes,
+        id,
+      ]);
+    });
+    announceChange(FLIGHTS);
+  },
+
+  /** Writes only where the pilot has written nothing. */
+  async fillDetails(sql: Sql, id: FlightId, details: Partial<FlightDetails>): Promise<void> {
+    const { title, glider = "", notes = "" } = details;
+    if (title)
+      await sql.run("UPDATE flights SET title = ? WHERE id = ? AND title = ''", [title, id]);
+    await sql.run(
+      `UPDATE logbook SET glider = iif(glider = '', ?, glider), notes = iif(notes = '', ?, notes)
+       WHERE flight_id = ?`,
+      [glider, notes, id],
+    );
+  },
+
+  async findTwin(sql: Sql, id: FlightId, fingerprint: string | null): Promise<FlightId | null> {
+    const row = await sql.first<{ id: FlightId }>(
+      "SELECT flight_id AS id FROM logbook WHERE flight_id = ? OR fingerprint = ?",
+      [id, fingerprint],
+    );
+    return row?.id ?? null;
+  },
+
+  async saveFacts(sql: Sql, id: FlightId, facts: TrackFacts): Promise<void> {
+    const { site, practice, signed, fingerprint, figures } = facts;
+    await sql.run(
+      `UPDATE logbook SET site = ?, practice = ?, signed = ?, fingerprint = ?, figures = ?
+       WHERE flight_id = ?`,
+      [site, Number(practice), Number(signed), fingerprint, JSON.stringify(figures), id],
+    );
+  },
+
+  /** `score` is undefined until it is worked out for this `revision` of the flight. */
+  async scoring(id: FlightId): Promise<{ score?: XcScore | null; revision: number } | null> {
+    const row = await database.first<{ score: string | null; revision: number }>(
+      "SELECT score, revision FROM logbook WHERE flight_id = ?",
+      [id],
+    );
+    if (!row) return null;
+    const score =
+      row.score === null
+        ? undefined
+        : xcScoreSchema.nullable().safeParse(JSON.parse(row.score)).data;
+    return { score, revision: row.revision };
+  },
+
+  /** Does nothing if the flight has changed since `revision`. */
+  saveScore: (id: FlightId, revision: number, score: XcScore | null, facts: TrackFacts) =>
+    database.transaction(async (sql) => {
+      const update = "UPDATE logbook SET score = ? WHERE flight_id = ? AND revision = ?";
+      const saved = await sql.run(update, [JSON.stringify(score), id, revision]);
+      if (saved > 0) await logbookRepository.saveFacts(sql, id, facts);
+    }),
+};
