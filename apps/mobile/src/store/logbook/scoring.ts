@@ -1,7 +1,7 @@
 import { trackFacts } from "@packages/domain/logbook/figures";
 import { runInSlices } from "@packages/domain/time/slices";
 import type { FlightId } from "@packages/domain/track/ids";
-import { scoreFlights } from "@packages/domain/xc/scoreFlights";
+import { scoreRecording } from "@packages/domain/xc/scoreRecording";
 import type { XcScore } from "@packages/domain/xc/xcScore";
 
 import { logbookRepository } from "@/repositories/logbookRepository";
@@ -13,10 +13,7 @@ async function workOut(id: FlightId, revision: number): Promise<XcScore | null> 
   const found = await trackedFlight(id);
   if (!found) return null;
   const { flight, tracked, file } = found;
-  const flights = tracked.summary.segments
-    .filter((each) => !each.groundTravel)
-    .map((each) => tracked.fixes.filter(({ t }) => t >= each.takeoffT && t <= each.landingT));
-  const score = await runInSlices(scoreFlights(flights), framePause());
+  const score = await runInSlices(scoreRecording(tracked), framePause());
   await logbookRepository.saveScore(id, revision, score, trackFacts(flight, tracked, file));
   return score;
 }
