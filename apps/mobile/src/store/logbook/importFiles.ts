@@ -1,6 +1,6 @@
 import { type ArchiveItem, listArchive } from "@packages/domain/logbook/archive";
 import { isZip } from "@packages/domain/logbook/zipReader";
-import type { PickedFile } from "@packages/platform/files";
+import type { SeekableFile } from "@packages/platform/files";
 
 import { FLIGHTS } from "@/repositories/flightRepository";
 import { batchAnnouncer } from "./batchAnnouncer";
@@ -9,7 +9,7 @@ import { pickedIgcBytes } from "./pickedIgc";
 import { refusalCause } from "./refusal";
 import { type ImportOutcome, storeArchived, storeIgc } from "./storeImport";
 
-async function itemsIn(file: PickedFile): Promise<ArchiveItem[]> {
+async function itemsIn(file: SeekableFile): Promise<ArchiveItem[]> {
   const source = { size: file.sizeBytes, read: file.readPart };
   if (await isZip(source)) return listArchive(source);
   return [{ name: file.name, readIgcBytes: () => pickedIgcBytes(file) }];
@@ -22,7 +22,7 @@ async function storeItem(item: ArchiveItem): Promise<ImportOutcome> {
 
 /** Imports IGC files and archives, one flight at a time. A refusal stops no other flight. */
 export async function importFiles(
-  picked: PickedFile[],
+  picked: SeekableFile[],
   onProgress: OnProgress,
 ): Promise<ImportReport> {
   const report: ImportReport = { imported: 0, duplicates: 0, refused: [] };
