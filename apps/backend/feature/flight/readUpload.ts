@@ -5,7 +5,7 @@ import { InputError } from "@packages/domain/errors/inputError";
 import { readIgc } from "@packages/domain/igc/readIgc";
 import { runToEnd } from "@packages/domain/time/slices";
 import { trackRecording } from "@packages/domain/tracker/summary";
-import { scoreFlights } from "@packages/domain/xc/scoreFlights";
+import { scoreRecording } from "@packages/domain/xc/scoreRecording";
 import { uploadSchema } from "@packages/types/flight";
 
 export type ReadUpload = Awaited<ReturnType<typeof readUpload>>;
@@ -32,15 +32,9 @@ async function readUpload(body: ArrayBuffer) {
 
   const samples = inputs.length > 0 ? [...fixes, ...inputs].sort((a, b) => a.t - b.t) : fixes;
   const tracked = trackRecording(samples, kind);
-  const { span, stats, segments } = tracked.summary;
+  const { span, stats } = tracked.summary;
   if (!span) throw new InputError("noFixes", "The IGC file has no usable fixes.");
-  const xc = runToEnd(
-    scoreFlights(
-      segments
-        .filter((s) => !s.groundTravel)
-        .map((s) => tracked.fixes.filter(({ t }) => t >= s.takeoffT && t <= s.landingT)),
-    ),
-  );
+  const xc = runToEnd(scoreRecording(tracked));
 
   return {
     flight: {
