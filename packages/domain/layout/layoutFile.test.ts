@@ -30,10 +30,10 @@ it("reads version 1 as it was first written", () => {
 });
 
 it.each([
-  ["notLayout", "", {}],
-  ["notLayout", fileOf([tile]).slice(0, -9), {}],
+  ["notJson", "", {}],
+  ["notJson", fileOf([tile]).slice(0, -9), {}],
   ["notLayout", '{"pages":[]}', {}],
-  ["notLayout", "[".repeat(200_000), {}],
+  ["notJson", "[".repeat(200_000), {}],
   ["tooLarge", " ".repeat(1_000_001), {}],
   ["newer", fileOf([], 2), {}],
   ["invalid", '{"format":"glider-layout","version":1,"pages":[]}', { field: "pages" }],

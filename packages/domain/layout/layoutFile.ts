@@ -10,6 +10,7 @@ export const MAX_LAYOUT_BYTES = 1_000_000;
 
 export const LAYOUT_FAULTS = [
   "tooLarge",
+  "notJson",
   "notLayout",
   "newer",
   "invalid",
@@ -62,7 +63,7 @@ function jsonOf(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    return null;
+    throw fault("notJson", "The file is cut short or is not valid JSON.");
   }
 }
 
@@ -75,7 +76,7 @@ export function readLayout(text: string): Layout {
   checkLayoutSize(text.length);
   const json = jsonOf(text);
   const head = headSchema.safeParse(json);
-  if (!head.success) throw fault("notLayout", "This is not a whole Glider layout file.");
+  if (!head.success) throw fault("notLayout", "This is not a Glider layout file.");
   if (head.data.version > VERSION) throw fault("newer", "A newer Glider made this layout.");
 
   const layout = layoutSchema.safeParse(json);

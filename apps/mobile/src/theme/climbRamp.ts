@@ -17,18 +17,23 @@ export function climbColor(climbMs: number | null): string {
   return color;
 }
 
-/** Cuts a track into stretches of one colour. Neighbours share the point between them. */
-export function climbRuns<Point extends { climbMs: number | null }>(
+/**
+ * Cuts a track into stretches of one colour, and groups them by it from sink up to the strongest
+ * lift, which is so drawn on top. Neighbouring stretches share the point between them.
+ */
+export function climbStretches<Point extends { climbMs: number | null }>(
   points: readonly Point[],
-): { color: string; points: Point[] }[] {
-  const runs: { color: string; points: Point[] }[] = [];
+): { color: string; stretches: Point[][] }[] {
+  const byColor = new Map<string, Point[][]>(CLIMB_RAMP.map(({ color }) => [color, []]));
   let previous: Point | undefined;
   for (const point of points) {
-    const color = climbColor(point.climbMs);
-    const run = runs.at(-1);
-    if (run?.color === color) run.points.push(point);
-    else if (previous) runs.push({ color, points: [previous, point] });
+    const stretches = byColor.get(climbColor(point.climbMs));
+    const last = stretches?.at(-1);
+    if (last && last.at(-1) === previous) last.push(point);
+    else if (previous) stretches?.push([previous, point]);
     previous = point;
   }
-  return runs;
+  return [...byColor]
+    .map(([color, stretches]) => ({ color, stretches }))
+    .filter(({ stretches }) => stretches.length > 0);
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { CLIMB_RAMP, climbColor, climbRuns } from "./climbRamp";
+import { CLIMB_RAMP, climbColor, climbStretches } from "./climbRamp";
 import { MARKER_COLORS, outlineOf } from "./markerColors";
 import palette from "./palette.json";
 
@@ -58,10 +58,10 @@ it.each(Object.entries(MARKER_COLORS))("outlines a %s marker", (_, color) => {
 });
 
 it("cuts a track into joined stretches of one colour", () => {
-  const points = [0, 3, 3, -3, null].map((climbMs) => ({ climbMs }));
-  expect(climbRuns(points)).toEqual([
-    { color: climbColor(3), points: points.slice(0, 3) },
-    { color: climbColor(-3), points: points.slice(2, 4) },
-    { color: climbColor(0), points: points.slice(3) },
+  const points = [0, 3, 3, -3, null, 3].map((climbMs) => ({ climbMs }));
+  expect(climbStretches(points)).toEqual([
+    { color: climbColor(-3), stretches: [points.slice(2, 4)] },
+    { color: climbColor(0), stretches: [points.slice(3, 5)] },
+    { color: climbColor(3), stretches: [points.slice(0, 3), points.slice(4)] },
   ]);
 });

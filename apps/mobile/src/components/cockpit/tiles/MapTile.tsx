@@ -4,7 +4,7 @@ import { memo, useMemo } from "react";
 
 import { useIsLive } from "@/instruments/source";
 import { useInstrument } from "@/instruments/useInstrument";
-import { climbRuns } from "@/theme/climbRamp";
+import { climbStretches } from "@/theme/climbRamp";
 import { useColors } from "@/theme/theme";
 import { HazardOverlay } from "../../airspace/HazardOverlay";
 import { TrafficOverlay } from "../../devices/TrafficOverlay";
@@ -22,10 +22,13 @@ const Ribbon = memo(function Ribbon({ id, points }: { id: string; points: readon
   const data = useMemo(
     (): FeatureCollection => ({
       type: "FeatureCollection",
-      features: climbRuns(points).map((run) => ({
+      features: climbStretches(points).map(({ color, stretches }) => ({
         type: "Feature",
-        properties: { color: run.color },
-        geometry: { type: "LineString", coordinates: run.points.map(({ lat, lon }) => [lon, lat]) },
+        properties: { color },
+        geometry: {
+          type: "MultiLineString",
+          coordinates: stretches.map((stretch) => stretch.map(({ lat, lon }) => [lon, lat])),
+        },
       })),
     }),
     [points],

@@ -5,7 +5,7 @@ import Svg, { Path } from "react-native-svg";
 
 import { useIsLive } from "@/instruments/source";
 import { useInstrument } from "@/instruments/useInstrument";
-import { CLIMB_RAMP, climbRuns } from "@/theme/climbRamp";
+import { climbStretches } from "@/theme/climbRamp";
 import { useColors } from "@/theme/theme";
 import { RadarTraffic } from "../../devices/RadarTraffic";
 import type { RadarView } from "../tile/radarView";
@@ -31,34 +31,26 @@ function viewFrom(frame: Omit<RadarView, "project">): RadarView {
   };
 }
 
-/** One path for each colour, however often it changes, with the strongest lift on top. */
 function Ribbon({ points, view }: { points: readonly TrailPoint[]; view: RadarView }) {
   const { outline } = useColors();
   const drawn = points.map((point) => {
     const { x, y } = view.project(point);
     return { climbMs: point.climbMs, at: `${Math.round(x * 4) / 4} ${Math.round(y * 4) / 4}` };
   });
-  const paths = new Map<string, string>();
-  for (const run of climbRuns(drawn)) {
-    const path = `M${run.points.map(({ at }) => at).join(" ")}`;
-    paths.set(run.color, (paths.get(run.color) ?? "") + path);
-  }
+  const paths = climbStretches(drawn).map(({ color, stretches }) => ({
+    color,
+    d: stretches.map((stretch) => `M${stretch.map(({ at }) => at).join(" ")}`).join(""),
+  }));
   return (
     <>
       <Path
         {...STROKE}
-        d={[...paths.values()].join("")}
+        d={paths.map(({ d }) => d).join("")}
         stroke={outline}
         strokeWidth={RIBBON.outline}
       />
-      {CLIMB_RAMP.filter(({ color }) => paths.has(color)).map(({ color }) => (
-        <Path
-          key={color}
-          {...STROKE}
-          d={paths.get(color)}
-          stroke={color}
-          strokeWidth={RIBBON.width}
-        />
+      {paths.map(({ color, d }) => (
+        <Path key={color} {...STROKE} d={d} stroke={color} strokeWidth={RIBBON.width} />
       ))}
     </>
   );
