@@ -1,6 +1,7 @@
 import { MINUTE_MS } from "../time/durations";
 import type { Fix } from "../track/fix";
 import { canReach, OPEN_GATE, SHORT_RUN, stepGate } from "./gate";
+import { flownByOnePilot } from "./onePilot";
 
 const LONGEST_FINAL_GAP_MS = 10 * MINUTE_MS;
 
@@ -25,7 +26,7 @@ export function keptFixes(fixes: readonly Fix[]): Fix[] {
   if (last && final && final.t - last.t <= LONGEST_FINAL_GAP_MS && canReach(last, final)) {
     kept.push(final);
   }
-  return kept;
+  return flownByOnePilot(kept);
 }
 
 function dropGlitch(kept: Fix[], runLength: number, resumed: Fix): void {

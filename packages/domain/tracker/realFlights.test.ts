@@ -10,14 +10,14 @@ const files = hasSamples ? JSON.parse(String(readSample("igc/expected.json"))).f
 const CORRECTED = {
   // Two fixes read 2,760 m above their neighbours.
   g02: { gnssAlt: { min: 186, max: 2875 } },
-  g12: { baroAlt: null, gnssAlt: null },
+  // After its first minute, every position is thousands of kilometres from the one before.
+  g12: { baroAlt: { min: 1902, max: 2115 }, gnssAlt: { min: 2012, max: 2283 } },
   g20: { baroAlt: null },
   // The file declares ellipsoid heights.
   g23: { gnssAlt: { min: expect.closeTo(1076, 0), max: expect.closeTo(3802, 0) } },
 };
 const SOURCES = {
   g02: { baro: "absent", gnss: "ok" },
-  g12: { baro: "spiking", gnss: "spiking" },
   g20: { baro: "duplicated", gnss: "ok" },
   g27: { baro: "ok", gnss: "absent" },
 };

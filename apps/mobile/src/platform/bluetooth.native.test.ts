@@ -15,7 +15,10 @@ function reportState(state) {
   };
 }
 
-beforeEach(() => reportState("PoweredOn"));
+beforeEach(() => {
+  reportState("PoweredOn");
+  PermissionsAndroid.check = async () => true;
+});
 
 test("the state waits for the system's answer, and a refusal is denied", async () => {
   expect(await bluetooth.state()).toBe("on");
@@ -25,7 +28,7 @@ test("the state waits for the system's answer, and a refusal is denied", async (
   if (Platform.OS === "ios") reportState("Unauthorized");
   else {
     jest.spyOn(Platform, "Version", "get").mockReturnValueOnce(34);
-    jest.spyOn(PermissionsAndroid, "check").mockResolvedValue(false);
+    PermissionsAndroid.check = async () => false;
   }
   expect(await bluetooth.state()).toBe("denied");
 });

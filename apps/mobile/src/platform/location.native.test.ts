@@ -33,7 +33,7 @@ const MISSING = ios
 
 /** Runs the background task as the system does, and gives the fixes that reach the recorder. */
 async function deliver(coords, { adapter = location, pressures = [] } = {}) {
-  const sensors = createSensors({ location: adapter, onPressure() {} });
+  const sensors = createSensors({ location: adapter, isPrompt: () => false, onPressure() {} });
   for (const pressure of pressures) sensors.addPressure(pressure);
   let fixes = [];
   location.listen({

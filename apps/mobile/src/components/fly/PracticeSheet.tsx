@@ -7,6 +7,8 @@ import { useDispatch } from "react-redux";
 
 import { usePreference } from "@/hooks/usePreference";
 import { files } from "@/platform/files";
+import { pickedIgcBytes } from "@/store/logbook/pickedIgc";
+import { refusalText } from "@/store/logbook/refusal";
 import { PRACTICE_SPEEDS, practiceSpeedPreference } from "@/store/recording/recordingPreferences";
 import { practiceRequested } from "@/store/recording/recordingSlice";
 import { flyIds } from "@/testIds/fly";
@@ -37,9 +39,9 @@ export function PracticeSheet({ onClose }: { onClose: () => void }) {
     const [file] = await files.pick();
     if (!file) return;
     try {
-      start((await readIgc(await file.read())).fixes);
+      start((await readIgc(await pickedIgcBytes(file))).fixes);
     } catch (error) {
-      setRefusal(String(error));
+      setRefusal(refusalText(error));
     }
   }
 

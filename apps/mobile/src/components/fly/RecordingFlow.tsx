@@ -4,9 +4,11 @@ import { useDispatch } from "react-redux";
 import { usePreference } from "@/hooks/usePreference";
 import { navigationRef } from "@/navigation/navigationRef";
 import { flightRepository } from "@/repositories/flightRepository";
+import { altimeterToggled } from "@/store/altitude/altitudeSlice";
 import { useAppSelector } from "@/store/hooks";
 import { justEndedPreference } from "@/store/recording/recordingPreferences";
 import { resumeRequested } from "@/store/recording/recordingSlice";
+import { AltimeterSheet } from "../altitude/AltimeterSheet";
 import { UploadSheet } from "../live/UploadSheet";
 import { KeepTrackSheet } from "./KeepTrackSheet";
 import { useFlightNavigation } from "./useFlightNavigation";
@@ -18,14 +20,16 @@ async function showFlight(flightId: FlightId): Promise<void> {
   if (flight?.origin === "practice") navigationRef.navigate("Replay", { flightId });
 }
 
-/** What follows from a recording opening or closing, whichever screen is in front. */
+/** The navigation and the sheets that belong to a recording, whichever screen is in front. */
 export function RecordingFlow() {
   const dispatch = useDispatch();
   const askingToKeep = useAppSelector((state) => state.recording.askingToKeep);
+  const altimeterOpen = useAppSelector((state) => state.altitude.altimeterOpen);
   const [flightId, setJustEnded] = usePreference(justEndedPreference);
   useFlightNavigation();
 
   if (askingToKeep) return <KeepTrackSheet />;
+  if (altimeterOpen) return <AltimeterSheet onClose={() => dispatch(altimeterToggled(false))} />;
   if (!flightId) return null;
   return (
     <UploadSheet

@@ -30,7 +30,7 @@ jest.mock("expo-location", () => ({
   watchHeadingAsync: jest.fn(async () => ({ remove() {} })),
 }));
 
-const PATIENT = { timeout: 30_000 };
+const PATIENT = { timeout: 20_000 };
 
 const appStateListeners = new Set();
 AppState.addEventListener = (_type, listener) => {
@@ -61,7 +61,21 @@ function deliver(fixes) {
   return act(() => defineTask.mock.lastCall[1]({ data: { locations }, error: null }));
 }
 
-const press = async (testId) => fireEvent.press(await screen.findByTestId(testId, {}, PATIENT));
+async function press(testId) {
+  const element = await screen.findByTestId(testId, {}, PATIENT);
+  await act(async () => fireEvent.press(element));
+}
+
+/** Nothing lays views out here, and the cockpit draws only once it knows its size. */
+async function layOut() {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 360, height: 640 } };
+  const measured = screen.UNSAFE_root.findAll(
+    ({ type, props }) => type === "View" && props.onLayout,
+  );
+  await act(async () => {
+    for (const view of measured) view.props.onLayout({ nativeEvent });
+  });
+}
 
 test("the whole app starts, blocks Fly without location, and records with the screen off", async () => {
   const onRender = jest.fn();
@@ -82,7 +96,10 @@ test("the whole app starts, blocks Fly without location, and records with the sc
   await press("fly.flight");
   await waitFor(() => expect(Location.startLocationUpdatesAsync).toHaveBeenCalled(), PATIENT);
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
-  await screen.findByTestId("cockpit.menu", {}, PATIENT);
+  await screen.findByTestId("cockpit.page", {}, PATIENT);
+  await layOut();
+  await layOut();
+  await screen.findByTestId("tile.vario", {}, PATIENT);
 
   await setAppState("background");
   onRender.mockClear();

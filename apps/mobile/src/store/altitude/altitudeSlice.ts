@@ -1,14 +1,29 @@
 import type { BarometerAccess } from "@packages/platform/barometer";
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { barometerStarted } from "../recording/recordingSlice";
+import { barometerStarted, recordingClosed } from "../recording/recordingSlice";
 
-const initialState: { barometer: BarometerAccess | null } = { barometer: null };
+type AltitudeState = {
+  barometer: BarometerAccess | null;
+  /** Not a tile's own state, since a rotation mounts the tiles anew. */
+  altimeterOpen: boolean;
+};
+
+const initialState: AltitudeState = { barometer: null, altimeterOpen: false };
 
 export const altitudeSlice = createSlice({
   name: "altitude",
   initialState,
-  reducers: {},
+  reducers: {
+    altimeterToggled: (state, { payload }: PayloadAction<boolean>) => ({
+      ...state,
+      altimeterOpen: payload,
+    }),
+  },
   extraReducers: (builder) =>
-    builder.addCase(barometerStarted, (_, { payload }) => ({ barometer: payload })),
+    builder
+      .addCase(barometerStarted, (state, { payload }) => ({ ...state, barometer: payload }))
+      .addCase(recordingClosed, (state) => ({ ...state, altimeterOpen: false })),
 });
+
+export const { altimeterToggled } = altitudeSlice.actions;

@@ -5,6 +5,7 @@ import { buffers, channel } from "redux-saga";
 
 import { barometer } from "@/platform/barometer";
 import { location } from "@/platform/location";
+import { isAppVisible } from "@/platform/visibility";
 import { heldWork } from "./holdAwake";
 import { createRecorder } from "./recorder";
 import { barometerStarted, locationChanged } from "./recordingSlice";
@@ -17,6 +18,7 @@ const dispatch = recorderActions.put;
 export const sensors = createSensors({
   location,
   barometer,
+  isPrompt: isAppVisible,
   onPressure: (sample) => recorder.receivePressure(sample),
   onBarometer: (access) => dispatch(barometerStarted(access)),
   onLocation: (working) => dispatch(locationChanged({ working })),

@@ -6,9 +6,13 @@ import type { PressureSample } from "@packages/domain/tracker/samples";
 import type { BarometerAccess, BarometerPort } from "@packages/platform/barometer";
 import type { LocationPort, LocationReading } from "@packages/platform/location";
 
+import { createReceiverClock } from "./receiverClock";
+
 type Dependencies = {
   location: LocationPort;
   barometer: BarometerPort;
+  /** Whether readings now arrive as they are taken, which in the background they may not. */
+  isPrompt: () => boolean;
   onPressure: (sample: PressureSample) => void;
   onBarometer: (access: BarometerAccess) => void;
   onLocation: (working: boolean) => void;
@@ -18,14 +22,17 @@ type Dependencies = {
 export function createSensors({
   location,
   barometer,
+  isPrompt,
   onPressure,
   onBarometer,
   onLocation,
 }: Dependencies) {
   const pressures = createPressureHistory();
+  const clock = createReceiverClock();
   let barometerStarted = false;
 
-  function addPressure(sample: PressureSample): void {
+  function addPressure(reading: PressureSample): void {
+    const sample = { ...reading, t: reading.t - clock.phoneAheadMs() };
     pressures.add(sample);
     onPressure(sample);
   }
@@ -43,6 +50,8 @@ export function createSensors({
     addPressure,
 
     async fixesOf(readings: LocationReading[]): Promise<Fix[]> {
+      const newest = readings.at(-1);
+      if (newest && isPrompt()) clock.noteDelay(Date.now() - newest.t);
       const toGnssAltitude = await geoidConversion();
       return readings.map(({ altitudeM, ...reading }) => ({
         kind: "fix",
