@@ -53,7 +53,7 @@ function finerDigits(bytes: Uint8Array, start: number, end: number, columns?: Co
   return value / (width === 1 ? 10 : 10 ** width);
 }
 
-/** Reads the B line in `bytes[start..end)`; null if it is malformed or holds no position. */
+/** Reads the B line in `bytes[start..end)`; null if it is malformed. */
 export function readFixLine(
   bytes: Uint8Array,
   start: number,
@@ -83,7 +83,7 @@ export function readFixLine(
 
   const lat = latDeg + (latMilliMin + finerDigits(bytes, start, end, extensions.LAD)) / 60_000;
   const lon = lonDeg + (lonMilliMin + finerDigits(bytes, start, end, extensions.LOD)) / 60_000;
-  if (lat > 90 || lon > 180 || (validity === VOID && lat === 0 && lon === 0)) return null;
+  if (lat > 90 || lon > 180) return null;
 
   const baroM = altitude(bytes, start + 25);
   const gnssM = altitude(bytes, start + 30);

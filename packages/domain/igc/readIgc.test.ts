@@ -78,11 +78,11 @@ describe("fixes", () => {
     expect(fix).toMatchObject({ baroAlt: -24, gnssAlt: 40, accuracyM: 7 });
   });
 
-  it("skips and counts lines that are malformed or hold no position", async () => {
+  it("counts malformed lines, and passes over those without a position", async () => {
     const noPosition = "B1200020000000N00000000EV0145700000";
     const bad = [fixLine("250000"), fixLine("120001", "00-12"), noPosition, "B12000346"];
     const file = await read(DATE, fixLine("120000"), ...bad);
-    expect([file.fixes.length, file.skippedLines]).toEqual([1, 4]);
+    expect([file.fixes.length, file.skippedLines]).toEqual([1, 3]);
   });
 
   it.each([

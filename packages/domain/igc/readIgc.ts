@@ -24,7 +24,7 @@ export type IgcFile = {
   signed: boolean;
   /** Every well-formed fix in file order. The tracker judges the doubtful ones. */
   fixes: Fix[];
-  /** B lines that were malformed or held no position. */
+  /** B lines that were malformed. */
   skippedLines: number;
 };
 
@@ -65,8 +65,9 @@ function readLines(bytes: Uint8Array): [IgcHeaders, DraftFix[], skippedLines: nu
 
     if (record === FIX_RECORD) {
       const fix = readFixLine(bytes, start, end, extensions);
-      if (fix) fixes.push(fix);
-      else skippedLines++;
+      if (!fix) skippedLines++;
+      // A receiver without a position writes zeros and V.
+      else if (fix.lat !== 0 || fix.lon !== 0 || fix.gnssAlt !== null) fixes.push(fix);
     } else if (record === SIGNATURE_RECORD) {
       headers.signed = true;
     } else if (record === HEADER_RECORD && textLines++ < MOST_TEXT_LINES) {

@@ -159,9 +159,9 @@ describe("after the landing", () => {
     expect(tracked.summary.span).toMatchObject({
       startT: at(201),
       endT: at(381),
-      exportEndT: at(401),
+      exportEndT: at(411),
     });
-    expect(sharedFixes(tracked)).toHaveLength(201);
+    expect(sharedFixes(tracked)).toHaveLength(211);
   });
 
   it("lets the pilot change the mark, and undo that", () => {

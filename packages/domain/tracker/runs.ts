@@ -34,7 +34,7 @@ const LONGEST_STEP_MS = 3 * SECOND_MS;
 const TAKEOFF_RUN_MS = 10 * SECOND_MS;
 const SLOW_TAKEOFF_RUN_MS = 20 * SECOND_MS;
 const SLOW_TAKEOFF_CLIMB_MS = { min: 0.75, max: 10 };
-const LANDING_RUN_MS = 30 * SECOND_MS;
+export const LANDING_RUN_MS = 30 * SECOND_MS;
 
 export function stepRuns(runs: Runs, speedMs: number | null, point: TrackPoint): Runs {
   if (speedMs === null) return NO_RUNS;

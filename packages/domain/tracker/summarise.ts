@@ -3,6 +3,7 @@ import type { AltitudeSource } from "../altitude/sourceRules";
 import { courseOutcome } from "../course/course";
 import { MINUTE_MS, SECOND_MS } from "../time/durations";
 import type { Fix } from "../track/fix";
+import { LANDING_RUN_MS } from "./runs";
 import { isGroundTravel } from "./segments";
 import type { AltitudeRange, Summary } from "./summarySchema";
 import type { TrackerState } from "./tracker";
@@ -66,12 +67,16 @@ function spanOf(fixes: readonly Fix[], fromT: number | undefined, untilT: number
   const endT = untilT ?? last.t;
   let endIndex = fixes.length - 1;
   while ((fixes[endIndex]?.t ?? endT) > endT) endIndex--;
+  // An export goes on until the landing is certain, or whoever reads it back would not find it.
+  const certain = fixes
+    .slice(endIndex + FIXES_AFTER_LANDING)
+    .find(({ t }) => t >= endT + LANDING_RUN_MS);
   return {
     firstFixT: first.t,
     lastFixT: last.t,
     startT: fixes.find(({ t }) => t >= (fromT ?? first.t))?.t ?? first.t,
     endT,
-    exportEndT: (fixes[endIndex + FIXES_AFTER_LANDING] ?? last).t,
+    exportEndT: (certain ?? last).t,
   };
 }
 
