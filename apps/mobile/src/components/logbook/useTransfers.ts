@@ -1,10 +1,10 @@
+import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 
 import { useNotice } from "@/hooks/useNotice";
 import { files } from "@/platform/files";
 import { useAppSelector } from "@/store/hooks";
-import { exportArchive } from "@/store/logbook/exportArchive";
 import { importFiles } from "@/store/logbook/importFiles";
 import {
   type OnProgress,
@@ -12,6 +12,7 @@ import {
   transferAdvanced,
   transferEnded,
 } from "@/store/logbook/logbookSlice";
+import { writeArchive } from "@/store/logbook/writeArchive";
 
 /** Starts the long jobs. Their progress is in the store, so they outlive the page. */
 export function useTransfers() {
@@ -39,7 +40,12 @@ export function useTransfers() {
     },
 
     async exportArchive() {
-      await exportArchive(reporter("exporting")).catch(() => notify(t("export.failed")));
+      const name = `glider-logbook-${dayjs().format("YYYY-MM-DD")}.zip`;
+      await files
+        .shareInParts({ name, mimeType: "application/zip" }, (append) =>
+          writeArchive(append, reporter("exporting")),
+        )
+        .catch(() => notify(t("export.failed")));
       store.dispatch(transferEnded(null));
     },
   };

@@ -10,22 +10,13 @@ import { database } from "@/db/database";
 import { flightRepository } from "@/repositories/flightRepository";
 import { logbookRepository } from "@/repositories/logbookRepository";
 import { openTestDatabase } from "@/testing/testDatabase";
-import { exportArchive } from "./exportArchive";
 import { flightAsIgc } from "./flightFiles";
 import { importFiles } from "./importFiles";
 import { scoreOf } from "./scoring";
+import { writeArchive } from "./writeArchive";
 
-const shared = vi.hoisted(() => []);
 vi.mock("expo-crypto", () => import("node:crypto"));
 vi.mock("@/platform/visibility", () => ({ isAppVisible: () => false }));
-vi.mock("@/platform/files", () => ({
-  files: {
-    async shareInParts(_, fill) {
-      const parts = [];
-      if (await fill((part) => parts.push(part))) shared.push(Buffer.concat(parts));
-    },
-  },
-}));
 
 const STAND = { sec: 100 };
 const FLY = { sec: 200, kmh: 36, climbMs: -1 };
@@ -168,9 +159,10 @@ test("an archive carries the whole logbook to an empty phone, and adds nothing a
   const before = await everything();
   expect(before.at(-1).samples).toEqual(samples);
 
-  await exportArchive(goOn);
+  const parts = [];
+  await writeArchive((part) => parts.push(part), goOn);
   await openTestDatabase();
-  const archive = picked("logbook.zip", shared.pop());
+  const archive = picked("logbook.zip", Buffer.concat(parts));
   expect(await importFiles([archive], goOn)).toEqual({ imported: 4, duplicates: 0, refused: [] });
   const byId = (a, b) => a.entry.id.localeCompare(b.entry.id);
   expect((await everything()).sort(byId)).toEqual(before.sort(byId));

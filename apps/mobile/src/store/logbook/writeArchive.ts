@@ -1,8 +1,6 @@
 import { type ArchivedFlight, createArchiveWriter } from "@packages/domain/logbook/archive";
 import type { FlightId } from "@packages/domain/track/ids";
-import dayjs from "dayjs";
 
-import { files } from "@/platform/files";
 import { pauseForScreen } from "@/platform/pauseForScreen";
 import { flightRepository } from "@/repositories/flightRepository";
 import { logbookRepository } from "@/repositories/logbookRepository";
@@ -28,18 +26,19 @@ async function archived(id: FlightId): Promise<ArchivedFlight | null> {
   };
 }
 
-export function exportArchive(onProgress: OnProgress): Promise<void> {
-  const name = `glider-logbook-${dayjs().format("YYYY-MM-DD")}.zip`;
-  return files.shareInParts({ name, mimeType: "application/zip" }, async (append) => {
-    const ids = await logbookRepository.endedIds();
-    const archive = createArchiveWriter(append);
-    for (const [done, id] of ids.entries()) {
-      if (!onProgress(done, ids.length)) return false;
-      await pauseForScreen();
-      const flight = await archived(id);
-      if (flight) archive.add(flight);
-    }
-    archive.end();
-    return true;
-  });
+/** Writes every ended flight, one at a time. False if it was cancelled. */
+export async function writeArchive(
+  append: (part: Uint8Array) => void,
+  onProgress: OnProgress,
+): Promise<boolean> {
+  const ids = await logbookRepository.endedIds();
+  const archive = createArchiveWriter(append);
+  for (const [done, id] of ids.entries()) {
+    if (!onProgress(done, ids.length)) return false;
+    await pauseForScreen();
+    const flight = await archived(id);
+    if (flight) archive.add(flight);
+  }
+  archive.end();
+  return true;
 }
