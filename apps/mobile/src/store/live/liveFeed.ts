@@ -44,12 +44,12 @@ export function createLiveFeed() {
   async function followSetting({ flight, user }: Moment): Promise<LiveSession | null> {
     if (flight.origin !== "recorded" || flight.state !== "recording") return null;
     const session = await sessionOf(flight);
-    if (user && (session?.userId ?? user.id) === user.id && session?.state !== "refused") {
-      const current = session?.state === "open" ? session.visibility : "off";
-      if (user.liveDefault === current) return session;
-      if (user.liveDefault === "off") await queue.closeAllBut(null);
-      else await queue.open(flight.id, user.id, flight.startedAt, user.liveDefault);
-    }
+    if (!user || session?.state === "refused") return session;
+    // A flight stays with the account that it went live under.
+    const wanted = (session?.userId ?? user.id) === user.id ? user.liveDefault : "off";
+    if (wanted === (session?.state === "open" ? session.visibility : "off")) return session;
+    if (wanted === "off") await queue.closeAllBut(null);
+    else await queue.open(flight.id, user.id, flight.startedAt, wanted);
     return sessionOf(flight);
   }
 

@@ -169,7 +169,10 @@ describe("the live queue", () => {
     const practice = flightOf([GLIDE]);
     practice.flight.origin = "practice";
     expect(await practice.fly(createLiveFeed())).toBe("off");
-    await flightOf([GLIDE]).fly(createLiveFeed());
+    const { fly, moment } = flightOf([GLIDE]);
+    await fly(createLiveFeed());
+    const asOther = { ...moment(-1), user: { ...other.user, liveDefault: "public" } };
+    expect(await createLiveFeed().advance(asOther)).toBe("off");
     expect(await liveQueueRepository.unfinished(other.user.id)).toEqual([]);
   });
 
