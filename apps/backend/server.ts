@@ -19,6 +19,8 @@ export async function startServer(services: Services, webRoot?: string): Promise
     fetch: app.routes.fetch,
     hostname: HOST,
     port: PORT,
+    // Node's 5 s would close a live pilot's connection just as the next points come.
+    serverOptions: { keepAliveTimeout: 65_000 },
     websocket: { server: sockets },
   });
   await once(server, "listening");

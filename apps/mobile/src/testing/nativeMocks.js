@@ -49,3 +49,6 @@ jest.mock("react-native-ble-plx", () => {
     BleManager: jest.fn(() => manager),
   };
 });
+jest.mock("expo-widgets", () => ({
+  createLiveActivity: () => ({ start: jest.fn(), getInstances: () => [] }),
+}));

@@ -73,7 +73,7 @@ async function layOut() {
     ({ type, props }) => type === "View" && props.onLayout,
   );
   await act(async () => {
-    for (const view of measured) view.props.onLayout({ nativeEvent });
+    for (const view of measured) view.props.onLayout({ nativeEvent, persist() {} });
   });
 }
 
