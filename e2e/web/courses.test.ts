@@ -62,7 +62,7 @@ test("check 12: a sign turnpoint counts once its board is confirmed", async ({ p
   await press(page, "race.confirm");
   await expect(hut).toContainText("Achieved");
 
-  await press(page, "page.back", "cockpit.menu", "menu.end", "upload.skip");
+  await press(page, "page.back", "cockpit.menu", "menu.end", "upload.skip", "tab.fly");
   await startDay();
   await expect(hut).toContainText("Achieved");
 });

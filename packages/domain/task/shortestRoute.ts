@@ -14,7 +14,8 @@ const SURVEY_STEP = (2 * Math.PI) / SURVEY_POINTS;
 const SURVEY_ANGLES = Array.from({ length: SURVEY_POINTS }, (_, at) => at * SURVEY_STEP);
 const NEAR_STEPS = [0, -1, 1, -2, 2];
 const FINEST_STEP_M = 0.5;
-const WORTHWHILE_GAIN_M = 0.01;
+/** As a share of the finest step. */
+const WORTHWHILE_GAIN = 0.02;
 const MOST_PASSES = 200;
 
 export function bestTouch(from: Point, touches: readonly Touch[]): Touch | null {
@@ -66,17 +67,22 @@ export function touchesOf(first: Touch | null): Touch[] {
 }
 
 /** Narrows in on the shortest route near `rough`, moving all its points together. */
-export function refine(from: Point, circles: readonly Circle[], rough: Touch | null) {
+export function refine(
+  from: Point,
+  circles: readonly Circle[],
+  rough: Touch | null,
+  finestM = FINEST_STEP_M,
+) {
   const widestM = Math.max(0, ...circles.map(({ radius }) => radius));
   let best = rough;
   let step = SURVEY_STEP / 2;
-  for (let pass = 0; pass < MOST_PASSES && step * widestM > FINEST_STEP_M; pass++) {
+  for (let pass = 0; pass < MOST_PASSES && step * widestM > finestM; pass++) {
     const touches = touchesOf(best);
     const [first = []] = linkBack(circles, (at) =>
       NEAR_STEPS.map((steps) => (touches[at]?.angle ?? 0) + steps * step),
     );
     const better = bestTouch(from, first);
-    if (lengthViaM(from, best) - lengthViaM(from, better) < WORTHWHILE_GAIN_M) step /= 2;
+    if (lengthViaM(from, best) - lengthViaM(from, better) < WORTHWHILE_GAIN * finestM) step /= 2;
     best = better;
   }
   return best;

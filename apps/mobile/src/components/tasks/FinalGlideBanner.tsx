@@ -13,9 +13,9 @@ export function FinalGlideBanner() {
     <View
       pointerEvents="none"
       testID={taskIds.finalGlideBanner}
-      className="items-center rounded-xl border-2 border-good bg-goodSoft px-3 py-1"
+      className="max-w-full self-start rounded-xl border-2 border-good bg-goodSoft px-3 py-1"
     >
-      <Text tabular variant="title" className="text-center text-good">
+      <Text tabular variant="strong" className="font-bold text-good text-lg leading-6">
         {t("onFinalGlide", { margin: text })}
       </Text>
       <Text variant="label">{basis}</Text>

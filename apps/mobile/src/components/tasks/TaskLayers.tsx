@@ -36,7 +36,7 @@ export function TaskLayers({ task, next, route }: Props) {
         layers={[
           {
             type: "line",
-            paint: { "line-color": colors.halo, "line-width": ["case", ["get", "next"], 7, 4] },
+            paint: { "line-color": colors.surface, "line-width": ["case", ["get", "next"], 7, 4] },
           },
           {
             type: "line",
