@@ -7,8 +7,6 @@ import type { SampleEntry } from "@/repositories/sampleRows";
 /** Bounds the cost of each failed try while the disk is full and the backlog grows. */
 const MAX_ENTRIES_A_WRITE = 500;
 
-export type Journal = ReturnType<typeof createJournal>;
-
 /** Holds what a recording has not yet written, until a write succeeds. */
 export function createJournal(flight: Flight, firstSeq: number) {
   const inTurn = createTurns();
