@@ -36,7 +36,7 @@ test("check 3: Export IGC gives a file with a valid HFDTE header and B-records",
   await expect(page.getByTestId("cockpit.recording")).toBeVisible();
   await press(page, "cockpit.menu", "menu.end", "upload.skip", "tab.flights", "flights.row");
 
-  await expect(page.getByText("This file is unsigned")).toBeVisible();
+  await expect(page.getByText("The IGC file is unsigned")).toBeVisible();
   const { name, bytes } = await download(page, "replay.export");
   const igc = IGCParser.parse(String(bytes));
   expect(String(bytes)).toMatch(/^HFDTEDATE:\d{6},01\r$/m);

@@ -1,11 +1,11 @@
-import type { Totals } from "@packages/domain/logbook/totals";
+import type { LogbookYear } from "@packages/domain/logbook/totals";
 import BookOpen from "lucide-react-native/icons/book-open";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import Search from "lucide-react-native/icons/search";
 import Trophy from "lucide-react-native/icons/trophy";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { SectionList, View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
@@ -22,7 +22,7 @@ import { TransferStatus } from "./TransferStatus";
 import { useFlightsPage } from "./useFlightsPage";
 import { useTransfers } from "./useTransfers";
 
-function YearHeading({ year, totals }: { year: string; totals: Totals }) {
+function YearHeading({ year, totals }: LogbookYear) {
   const { t } = useTranslation("logbook");
   const format = useFormat();
   return (
@@ -41,7 +41,7 @@ function YearHeading({ year, totals }: { year: string; totals: Totals }) {
 
 export function FlightsPage() {
   const { t } = useTranslation(["logbook", "common"]);
-  const { logbook, years, query, setQuery, editing, setEditing, open, openTotals } =
+  const { logbook, items, query, setQuery, editing, setEditing, open, openTotals } =
     useFlightsPage();
   const { busy, importFiles } = useTransfers();
   const hasFlights = Boolean(logbook.data?.length);
@@ -97,27 +97,29 @@ export function FlightsPage() {
     <EmptyState icon={Search} title={t("noMatch")} />
   ) : (
     <EmptyState icon={BookOpen} title={t("empty")} testID={logbookIds.empty}>
-      <Button variant="secondary" label={t("importFiles")} disabled={busy} onPress={importFiles} />
+      <Button variant="secondary" label={t("importFiles")} onPress={importFiles} />
     </EmptyState>
   );
 
   return (
     <Page tab scroll={false} title={t("common:tab.flights")} actions={actions}>
-      <SectionList
+      <FlatList
         // The header holds the search field and the import's progress, so both come into view.
         key={`${query === null} ${busy}`}
-        sections={years}
-        keyExtractor={(entry) => entry.id}
-        renderItem={({ item }) => <FlightRow entry={item} onOpen={open} onEdit={setEditing} />}
-        renderSectionHeader={({ section }) => (
-          <YearHeading year={section.key} totals={section.totals} />
-        )}
-        stickySectionHeadersEnabled={false}
+        data={items}
+        keyExtractor={(item) => ("year" in item ? String(item.year) : item.id)}
+        renderItem={({ item }) =>
+          "year" in item ? (
+            <YearHeading {...item} />
+          ) : (
+            <FlightRow entry={item} onOpen={open} onEdit={setEditing} />
+          )
+        }
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName={PAGE_COLUMN}
         ListHeaderComponent={header}
-        ListEmptyComponent={logbook.data ? empty : <Pending {...logbook} />}
+        ListEmptyComponent={busy ? null : logbook.data ? empty : <Pending {...logbook} />}
       />
       {editing && <FlightDetailsSheet entry={editing} onClose={() => setEditing(null)} />}
     </Page>

@@ -33,13 +33,8 @@ export function useFlightsPage() {
     [logbook.data, format, t],
   );
   const settledQuery = useDeferredValue(query ?? "");
-  const years = useMemo(
-    () =>
-      byYear(search(settledQuery)).map(({ year, totals, entries }) => ({
-        key: String(year),
-        totals,
-        data: entries,
-      })),
+  const items = useMemo(
+    () => byYear(search(settledQuery)).flatMap((year) => [year, ...year.entries]),
     [search, settledQuery],
   );
 
@@ -51,7 +46,7 @@ export function useFlightsPage() {
 
   return {
     logbook,
-    years,
+    items,
     query,
     setQuery,
     editing,
