@@ -21,7 +21,7 @@ test("tiles show the flight, turn to dashes without fixes, and offer End after l
   page,
 }) => {
   await expect(page.getByTestId("cockpit.armed")).toBeVisible();
-  await expect(page.getByTestId("cockpit.signal")).toHaveText("No fix yet");
+  await expect(page.getByTestId("cockpit.signal")).toHaveText("No fix");
   await expect(page.getByTestId("cockpit.recording")).toHaveCount(0);
 
   // The page's clock stands still, so that no value expires while a slow machine looks at it.

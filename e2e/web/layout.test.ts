@@ -69,7 +69,7 @@ test("check 4: with a reload after each step, and a rotation", async ({ page }) 
 
   await openApp(page);
   await press(page, "fly.flight", "cockpit.menu", "menu.edit");
-  await drag(page, "tile.baroAlt", 2, 0);
+  await page.getByTestId("tile.baroAlt").dragTo(page.getByTestId("tile.gnssAlt"));
   await reloadInEditor([2, 0, 2, 1]);
   await press(page, "layout.save");
   await expect(page.getByTestId("cockpit.page")).toBeVisible();

@@ -22,7 +22,7 @@ export function CockpitPage() {
   // No layout can put the menu out of reach.
   const menuButton = !hasMenuTile && (
     <IconButton
-      large
+      className="h-[44px] w-24 self-center"
       icon={Menu}
       label={t("tile.menu.name")}
       onPress={controls.openMenu}
@@ -34,8 +34,13 @@ export function CockpitPage() {
     <View className="flex-1">
       <CockpitFrame
         testID={cockpitIds.page}
-        topBar={(pageBar) => <CockpitStatusBar middle={pageBar} end={menuButton} />}
-        pageBar={<PageDots {...paging} />}
+        topBar={(pageBar) => <CockpitStatusBar middle={pageBar} />}
+        pageBar={
+          <>
+            <PageDots {...paging} />
+            {menuButton}
+          </>
+        }
       >
         <CockpitControlsContext value={controls}>
           <Pager {...paging} />

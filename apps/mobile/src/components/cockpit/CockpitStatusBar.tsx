@@ -105,15 +105,14 @@ function Battery() {
   );
 }
 
-export function CockpitStatusBar({ middle, end }: { middle?: ReactNode; end?: ReactNode }) {
+export function CockpitStatusBar({ middle }: { middle?: ReactNode }) {
   return (
-    <View className={cn("min-h-11 flex-row items-center gap-2.5 pl-3", !end && "pr-3")}>
+    <View className="min-h-11 flex-row items-center gap-2 px-3">
       <RecordingStatus />
       <View className="-mx-1 flex-1 flex-row">{middle}</View>
       <Signal />
       <LiveStatus />
       <Battery />
-      {end}
     </View>
   );
 }

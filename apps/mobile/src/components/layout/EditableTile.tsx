@@ -51,8 +51,9 @@ export function EditableTile({ tile, grid, selected, onSelect, onHover, onPlace 
   });
 
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={drag.gesture}>
       <Animated.View
+        onPointerMove={drag.onPointerMove}
         testID={cockpitIds.tile(type)}
         style={[{ position: "absolute", zIndex: selected ? 1 : 0, ...rect }, following]}
       >

@@ -12,8 +12,9 @@ const OVERHANG = 18;
 export function ResizeHandle({ rect, ...handlers }: DragHandlers & { rect: Rect }) {
   const drag = useDrag(handlers);
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={drag.gesture}>
       <View
+        onPointerMove={drag.onPointerMove}
         collapsable={false}
         testID={layoutIds.resize}
         style={{

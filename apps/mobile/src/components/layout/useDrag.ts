@@ -1,5 +1,6 @@
 import { useMemo, useRef } from "react";
-import { Gesture, type PanGesture } from "react-native-gesture-handler";
+import { Platform, type PointerEvent } from "react-native";
+import { Gesture, State } from "react-native-gesture-handler";
 
 /** Distances are in dp from where the finger came down. */
 export type DragHandlers = {
@@ -14,26 +15,36 @@ export type DragHandlers = {
  * The gesture's own translation leaves out the distance that started it, and changes when the
  * dragged view moves, so this one goes by the finger's place on the screen.
  */
-export function useDrag(handlers: DragHandlers): PanGesture {
+export function useDrag(handlers: DragHandlers) {
   const latest = useRef(handlers);
   latest.current = handlers;
 
   return useMemo(() => {
-    const start = { x: 0, y: 0 };
-    return Gesture.Pan()
+    let start = { x: 0, y: 0 };
+    let finger = start;
+    const gesture = Gesture.Pan()
       .runOnJS(true)
       .minDistance(4)
       .maxPointers(1)
       .onBegin(({ absoluteX, absoluteY }) => {
-        Object.assign(start, { x: absoluteX, y: absoluteY });
+        start = { x: absoluteX, y: absoluteY };
+        finger = start;
         latest.current.onGrab?.();
       })
       .onUpdate(({ absoluteX, absoluteY }) => {
-        latest.current.onDrag(absoluteX - start.x, absoluteY - start.y);
+        finger = { x: absoluteX, y: absoluteY };
+        latest.current.onDrag(finger.x - start.x, finger.y - start.y);
       })
-      .onEnd(({ absoluteX, absoluteY }, completed) => {
-        if (completed) latest.current.onDrop(absoluteX - start.x, absoluteY - start.y);
-      })
-      .onFinalize(() => latest.current.onRelease());
+      .onFinalize(({ state }) => {
+        if (state !== State.CANCELLED)
+          latest.current.onDrop(finger.x - start.x, finger.y - start.y);
+        latest.current.onRelease();
+      });
+
+    // On the web the gesture misses a move that crosses its view's edge, which may be the only one.
+    function followPointer({ nativeEvent }: PointerEvent) {
+      finger = { x: nativeEvent.clientX, y: nativeEvent.clientY };
+    }
+    return { gesture, onPointerMove: Platform.OS === "web" ? followPointer : undefined };
   }, []);
 }
