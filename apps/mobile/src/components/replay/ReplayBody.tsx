@@ -1,16 +1,18 @@
 import type { Replay } from "@packages/domain/replay/openReplay";
 import type { Flight } from "@packages/domain/track/flight";
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 
+import { useLoaded } from "@/hooks/useLoaded";
+import { FLIGHTS } from "@/repositories/flightRepository";
+import { scoreOf } from "@/store/logbook/scoring";
 import { AltitudeChart } from "./AltitudeChart";
 import { PlayControls } from "./PlayControls";
 import { ReplayDetails } from "./ReplayDetails";
 import { Stage, type StageView } from "./Stage";
 import { usePlayer } from "./usePlayer";
 import type { MarkSegment } from "./useReplayPage";
-import { useScore } from "./useScore";
 import { useSize } from "./useSize";
 
 type Props = { flight: Flight; replay: Replay; markSegment: MarkSegment | null };
@@ -22,7 +24,11 @@ const TALL_DP = 520;
 
 export function ReplayBody({ flight, replay, markSegment }: Props) {
   const player = usePlayer(replay);
-  const score = useScore(replay);
+  const score =
+    useLoaded(
+      useCallback(() => scoreOf(flight.id), [flight.id]),
+      FLIGHTS,
+    ).data ?? null;
   const [view, setView] = useState<StageView>("map");
   const [{ width, height }, onLayout] = useSize();
   const scroller = useRef<ScrollView>(null);

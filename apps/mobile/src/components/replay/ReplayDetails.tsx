@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Section } from "@/components/common/Section";
+import { ExportIgcButton } from "@/components/logbook/ExportIgcButton";
 import { AltitudeFigures, MainFigures } from "./Figures";
 import { PhaseTable } from "./PhaseTable";
 import { SegmentCard } from "./SegmentCard";
@@ -22,7 +23,7 @@ type Props = {
   onShown: () => void;
 };
 
-export function ReplayDetails({ player, score, markSegment, onShown }: Props) {
+export function ReplayDetails({ flight, player, score, markSegment, onShown }: Props) {
   const { t } = useTranslation("replay");
   const { replay } = player;
   const { analysis } = replay;
@@ -35,6 +36,7 @@ export function ReplayDetails({ player, score, markSegment, onShown }: Props) {
   return (
     <View className="gap-5 px-3 pt-1 pb-6">
       <MainFigures replay={replay} score={score} />
+      <ExportIgcButton flightId={flight.id} />
       <AltitudeFigures replay={replay} />
       {analysis.segments.length > 0 && (
         <Section title={t("section.day")}>

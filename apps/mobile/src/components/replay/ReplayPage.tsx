@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Page } from "@/components/common/Page";
 import { Pending } from "@/components/common/Pending";
+import { FlightDetailsButton } from "@/components/logbook/FlightDetailsButton";
 import { replayIds } from "@/testIds/replay";
 import { ReplayBody } from "./ReplayBody";
 import { useReplayPage } from "./useReplayPage";
@@ -14,7 +15,13 @@ export function ReplayPage() {
   const replay = loaded.data;
 
   return (
-    <Page title={title} subtitle={subtitle} scroll={false} testID={replayIds.page}>
+    <Page
+      title={title}
+      subtitle={subtitle}
+      scroll={false}
+      actions={flight && <FlightDetailsButton flightId={flight.id} />}
+      testID={replayIds.page}
+    >
       {replay === null || flight === null ? (
         <EmptyState icon={SearchX} title={t("missing")} />
       ) : !replay || !flight ? (

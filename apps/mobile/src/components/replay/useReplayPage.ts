@@ -1,44 +1,41 @@
 import { openReplay, type Replay } from "@packages/domain/replay/openReplay";
 import { runInSlices } from "@packages/domain/time/slices";
 import type { Flight } from "@packages/domain/track/flight";
+import { flightIdSchema } from "@packages/domain/track/ids";
 import type { Segment } from "@packages/domain/tracker/segments";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { entryTitle } from "@/components/logbook/entryTitle";
 import { useFormat } from "@/hooks/useFormat";
 import { useLoaded } from "@/hooks/useLoaded";
 import { useNotice } from "@/hooks/useNotice";
 import { usePreference } from "@/hooks/usePreference";
 import { useRouteParams } from "@/navigation/useRouteParams";
-import { pauseForScreen } from "@/platform/pauseForScreen";
 import { FLIGHTS, flightRepository } from "@/repositories/flightRepository";
+import { logbookRepository } from "@/repositories/logbookRepository";
+import { framePause } from "@/store/logbook/trackedFlight";
 import { utcPreference } from "./preferences";
 
 export type MarkSegment = (takeoffT: number, mark: Segment["mark"]) => Promise<void>;
-
-const BUSY_MS = 30;
-
-/** A pause costs a timer's delay, so slices are run together until the screen is due a frame. */
-export function pauseWhenDue(): () => Promise<void> | undefined {
-  let since = performance.now();
-  return () => {
-    if (performance.now() - since < BUSY_MS) return;
-    return pauseForScreen().then(() => {
-      since = performance.now();
-    });
-  };
-}
 
 async function loadReplay(flightId: string): Promise<Replay | null> {
   const flight = await flightRepository.find(flightId);
   if (!flight) return null;
   const samples = await flightRepository.samplesOf(flight.id);
-  return runInSlices(openReplay(samples, flight.kind), pauseWhenDue());
+  return runInSlices(openReplay(samples, flight.kind), framePause());
 }
 
 export function useReplayPage() {
   const { t } = useTranslation(["replay", "common"]);
   const { flightId } = useRouteParams<"Replay">();
+  const { data: entry } = useLoaded(
+    useCallback(async () => {
+      const id = flightIdSchema.safeParse(flightId).data;
+      return id && logbookRepository.find(id);
+    }, [flightId]),
+    FLIGHTS,
+  );
   const format = useFormat();
   const notify = useNotice();
   const [utc] = usePreference(utcPreference);
@@ -69,12 +66,11 @@ export function useReplayPage() {
     flight,
     loaded,
     markSegment,
-    title: flight?.title || date || t("title"),
+    title: entry ? entryTitle(entry, format) : t("title"),
     subtitle: [
-      flight?.title && date,
-      startT !== undefined && format.time(startT, { utc }),
+      date,
       flights.length > 1 && t("flights", { number: flights.length }),
-      flight?.origin === "practice" && t("practice"),
+      entry?.practice && t("practice"),
     ]
       .filter(Boolean)
       .join(" · "),
