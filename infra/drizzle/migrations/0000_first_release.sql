@@ -98,6 +98,12 @@ CREATE TABLE "server_values" (
 	"value" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "flight_thermals" (
+	"flight_id" uuid PRIMARY KEY NOT NULL,
+	"cells" text[] NOT NULL,
+	"positions" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "wind_feeds" (
 	"id" text PRIMARY KEY NOT NULL,
 	"poller" text,
@@ -139,9 +145,11 @@ ALTER TABLE "live_media_chunks" ADD CONSTRAINT "live_media_chunks_media_id_live_
 ALTER TABLE "live_points" ADD CONSTRAINT "live_points_flight_id_live_sessions_flight_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."live_sessions"("flight_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mirror_tracks" ADD CONSTRAINT "mirror_tracks_flight_id_live_sessions_flight_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."live_sessions"("flight_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flight_thermals" ADD CONSTRAINT "flight_thermals_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wind_readings" ADD CONSTRAINT "wind_readings_station_id_wind_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."wind_stations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "flights_user" ON "flights" USING btree ("user_id","started_at");--> statement-breakpoint
 CREATE INDEX "live_media_flight" ON "live_media" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "live_sessions_user" ON "live_sessions" USING btree ("user_id","started_at");--> statement-breakpoint
 CREATE INDEX "live_sessions_started_at" ON "live_sessions" USING btree ("started_at");--> statement-breakpoint
+CREATE INDEX "flight_thermals_cells" ON "flight_thermals" USING gin ("cells");--> statement-breakpoint
 CREATE INDEX "wind_readings_observed_at" ON "wind_readings" USING btree ("observed_at");

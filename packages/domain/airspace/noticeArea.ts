@@ -10,7 +10,7 @@ const POSITION = new RegExp(
 );
 const LENGTH = String.raw`(\d{1,5}(?:[.,]\d{1,3})?) ?(NM|KM|M)\b`;
 const RADIUS = new RegExp(
-  String.raw`${LENGTH} (?:RADIUS|CENTE?RED|AROUND)|RADIUS(?: OF)?[ :]{1,3}${LENGTH}`,
+  `${LENGTH} (?:RADIUS|CENTE?RED|AROUND)|RADIUS(?: OF)?[ :]{1,3}${LENGTH}`,
   "g",
 );
 const NOT_STRAIGHT = /\b(ARC|BORDER|BDRY|ALONG|CORRIDOR|EITHER SIDE|EACH SIDE)\b/;

@@ -70,7 +70,8 @@ function finish(draft: Draft): Zone | Skipped {
     return { line, name, reason: "limit" };
   }
   const polygon = closed(draft.points);
-  if (polygon.length < 8) return { line, name, reason: "shape" };
+  // Two points are a zone too: files give cables that way.
+  if (polygon.length < 6) return { line, name, reason: "shape" };
 
   const [icaoClass, type] = classAndType(fields);
   const radio = [fields.get("AG"), fields.get("AF")].filter(Boolean).join(" ");

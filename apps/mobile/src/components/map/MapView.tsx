@@ -1,13 +1,20 @@
+import { styleParts } from "@packages/domain/map/styles";
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
+import { useDispatch } from "react-redux";
 
 import { useAppVisible } from "@/hooks/useAppVisible";
+import { usePreference } from "@/hooks/usePreference";
+import { mapStylePreference, tileProviderPreference } from "@/store/maps/mapsPreferences";
+import { providerWanted } from "@/store/maps/mapsSlice";
 import { cn } from "@/theme/cn";
+import { Credits } from "./Credits";
 import { MapHiddenContext } from "./holding";
 import { MapCanvas } from "./MapCanvas";
 import type { MapCanvasProps } from "./mapTypes";
 import { PressableLayersContext } from "./pressable";
+import { TileLayer } from "./TileLayer";
 
 type Props = Pick<MapCanvasProps, "camera" | "onPress" | "onRegionChange"> & {
   /** When false, touches pass to whatever lies around the map. */
@@ -24,16 +31,31 @@ export function MapView({ interactive = true, hidden, className, testID, ...canv
   const focused = useIsFocused();
   const appVisible = useAppVisible();
   const [pressableLayers] = useState(() => new Set<string>());
+  const dispatch = useDispatch();
+  const [style] = usePreference(mapStylePreference);
+  const [provider] = usePreference(tileProviderPreference);
+  useEffect(() => void dispatch(providerWanted({ again: false })), [dispatch]);
+
+  const tiles = useMemo(
+    () =>
+      provider &&
+      styleParts(style, provider).map((part) => (
+        <TileLayer key={part.id + part.source.tiles} {...part} />
+      )),
+    [style, provider],
+  );
 
   return (
     <View testID={testID} className={cn("flex-1 overflow-hidden bg-mapGround", className)}>
       <MapHiddenContext value={hidden || !focused || !appVisible}>
         <PressableLayersContext value={pressableLayers}>
           <MapCanvas {...canvas} interactive={interactive}>
+            {tiles}
             {canvas.children}
           </MapCanvas>
         </PressableLayersContext>
       </MapHiddenContext>
+      {provider && <Credits style={style} linked={interactive} />}
     </View>
   );
 }

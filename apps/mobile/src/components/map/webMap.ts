@@ -5,6 +5,7 @@ import { createContext } from "react";
 import { type CameraStop, FIRST_ZOOM, MAX_ZOOM } from "./cameraStop";
 import { MAP_ICONS } from "./icons";
 import { SKELETON_STYLE } from "./levels";
+import { loadPackedTile, PACKED_PROTOCOL } from "./packedTiles";
 
 export const WebMapContext = createContext<WebMap | null>(null);
 
@@ -32,6 +33,9 @@ export async function openWebMap(container: HTMLElement): Promise<WebMap> {
     Promise.all(Object.entries(MAP_ICONS).map(loadIcon)),
   ]);
   library.setWorkerUrl("/vendor/maplibre-gl-worker.mjs");
+  // Keeps the worker for the next map; ending one that is still loading is logged as an error.
+  library.prewarm();
+  library.addProtocol(PACKED_PROTOCOL, loadPackedTile);
   const map = new library.Map({
     container,
     style: SKELETON_STYLE,
@@ -42,6 +46,8 @@ export async function openWebMap(container: HTMLElement): Promise<WebMap> {
     touchPitch: false,
     fadeDuration: 0,
   });
+  // A tile that does not arrive is normal in the mountains.
+  map.on("error", (event) => "tile" in event || console.error(event.error));
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   Object.assign(map.getCanvas().style, { position: "absolute", touchAction: "none" });

@@ -1,7 +1,8 @@
 import type { Screens } from "@/navigation/screen";
+import { AirspaceSettingsPage } from "../airspace/AirspaceSettingsPage";
 
 export type MapsRoutes = { AirspaceSettings: undefined };
 
 export const mapsScreens: Screens<MapsRoutes> = {
-  AirspaceSettings: { page: () => null, path: "airspace" },
+  AirspaceSettings: { page: AirspaceSettingsPage, path: "airspace" },
 };

@@ -1,4 +1,20 @@
 import type { Saga } from "redux-saga";
 
-export const mapsReducers = {};
-export const mapsSagas: Saga[] = [];
+import {
+  collectOwnThermals,
+  raiseHazardAlerts,
+  refreshOnArming,
+  supplyHazards,
+} from "./hazardSagas";
+import { mapsSlice } from "./mapsSlice";
+import { followProvider, managePacks } from "./packSagas";
+
+export const mapsReducers = { maps: mapsSlice.reducer };
+export const mapsSagas: Saga[] = [
+  supplyHazards,
+  raiseHazardAlerts,
+  refreshOnArming,
+  collectOwnThermals,
+  managePacks,
+  followProvider,
+];

@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { airspaceIds } from "@/testIds/maps";
+import { Button } from "../common/Button";
+import { Input } from "../common/Input";
+import { Sheet } from "../common/Sheet";
+
+type Props = {
+  onSave: (text: string) => Promise<boolean>;
+  onClose: () => void;
+  refusal: ReactNode;
+};
+
+export function PasteSheet({ onSave, onClose, refusal }: Props) {
+  const { t } = useTranslation(["airspace", "common"]);
+  const [text, setText] = useState("");
+  const [refused, setRefused] = useState(false);
+  const save = async () => ((await onSave(text)) ? onClose() : setRefused(true));
+  return (
+    <Sheet
+      title={t("paste")}
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            className="flex-1"
+            label={t("common:cancel")}
+            onPress={onClose}
+          />
+          <Button
+            className="flex-1"
+            label={t("common:import")}
+            disabled={!text.trim()}
+            testID={airspaceIds.pasteSave}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      <Input
+        multiline
+        numberOfLines={6}
+        autoCorrect={false}
+        label={t("kind.notices")}
+        value={text}
+        onChangeText={setText}
+        testID={airspaceIds.pasteText}
+      />
+      {refused && refusal}
+    </Sheet>
+  );
+}

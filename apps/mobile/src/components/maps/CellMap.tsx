@@ -1,0 +1,112 @@
+import {
+  type Cell,
+  cellAt,
+  cellBounds,
+  cellName,
+  cellsIn,
+  isOnMap,
+} from "@packages/domain/map/cell";
+import type { OfflineCell } from "@packages/domain/map/packs";
+import type { MultiLineString, MultiPolygon } from "geojson";
+import { useMemo, useState } from "react";
+
+import { useLoaded } from "@/hooks/useLoaded";
+import { location } from "@/platform/location";
+import { mapsIds } from "@/testIds/maps";
+import { useColors } from "@/theme/theme";
+import { Text } from "../common/Text";
+import { GeoLayer } from "../map/GeoLayer";
+import { MapMarker } from "../map/MapMarker";
+import { MapView } from "../map/MapView";
+import type { MapRegion } from "../map/mapTypes";
+
+const ALPS = { lat: 46.5, lon: 8.5 };
+const MAX_LABELS = 40;
+
+const span = (from: number, to: number) =>
+  Array.from({ length: to - from + 1 }, (_, step) => from + step);
+
+const GRID: MultiLineString = {
+  type: "MultiLineString",
+  coordinates: [
+    ...span(-180, 180).map((lon) => [
+      [lon, -85],
+      [lon, 85],
+    ]),
+    ...span(-85, 85).map((lat) => [
+      [-180, lat],
+      [180, lat],
+    ]),
+  ],
+};
+
+function squares(cells: Cell[]): MultiPolygon {
+  return {
+    type: "MultiPolygon",
+    coordinates: cells.map(cellBounds).map(([w, s, e, n]) => [
+      [
+        [w, s],
+        [e, s],
+        [e, n],
+        [w, n],
+        [w, s],
+      ],
+    ]),
+  };
+}
+
+const roughPosition = () => location.roughPosition();
+
+type Props = { offline: OfflineCell[]; chosen: Cell[]; onPress: (cell: Cell) => void };
+
+export function CellMap({ offline, chosen, onPress }: Props) {
+  const colors = useColors();
+  const { data: here } = useLoaded(roughPosition);
+  const [region, setRegion] = useState<MapRegion | null>(null);
+  const ready = useMemo(() => squares(offline.filter(({ state }) => state === "ready")), [offline]);
+  const wanted = useMemo(() => squares(chosen), [chosen]);
+  const inView = region && region.zoom > 4.5 ? cellsIn(region.bounds) : [];
+
+  return (
+    <MapView
+      testID={mapsIds.map}
+      camera={{ center: here ?? ALPS, zoom: 5.8 }}
+      onRegionChange={setRegion}
+      onPress={({ position }) => isOnMap(cellAt(position)) && onPress(cellAt(position))}
+    >
+      <GeoLayer
+        id="ready"
+        level="areas"
+        data={ready}
+        layers={[{ type: "fill", paint: { "fill-color": colors.good, "fill-opacity": 0.25 } }]}
+      />
+      <GeoLayer
+        id="chosen"
+        level="areas"
+        data={wanted}
+        layers={[{ type: "fill", paint: { "fill-color": colors.accent, "fill-opacity": 0.5 } }]}
+      />
+      <GeoLayer
+        id="grid"
+        data={GRID}
+        layers={[
+          {
+            type: "line",
+            minzoom: 3,
+            paint: { "line-color": colors.halo, "line-width": 2, "line-opacity": 0.5 },
+          },
+          { type: "line", minzoom: 3, paint: { "line-color": colors.outline, "line-width": 0.8 } },
+        ]}
+      />
+      {inView.length <= MAX_LABELS &&
+        inView.map((cell) => (
+          <MapMarker
+            key={cellName(cell)}
+            position={{ lat: cell.latFloor + 0.5, lon: cell.lonFloor + 0.5 }}
+          >
+            <Text className="rounded bg-surface px-1 text-xs opacity-80">{cellName(cell)}</Text>
+          </MapMarker>
+        ))}
+    </MapView>
+  );
+}
