@@ -106,7 +106,7 @@ test("a cell that failed is retried, and then works with the tile server stopped
     await openApp(page, glider.url);
     await press(page, "tab.maps");
     await page.getByText("N46E008").waitFor();
-    await page.getByTestId("maps.style").waitFor();
+    await page.getByTestId("maps.style.dark").waitFor();
     tiles.control.refuses = (path) => path.includes("/512/12/2144/");
     await press(page, "maps.map");
     await expect(page.getByTestId("maps.download")).toContainText(/about \d+ MB/);
