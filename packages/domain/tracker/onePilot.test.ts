@@ -18,3 +18,13 @@ test.each([
 test("a long stretch after a leap is kept, since it may be a flight", () => {
   expect(keptFixes(displaced(1200, 2001))).toHaveLength(flight.length);
 });
+
+test("the wandering that leads up to a leap goes with it", () => {
+  const fixes = scriptedTrack([
+    { sec: 100, kmh: 35 },
+    { sec: 20, kmh: 250 },
+    { sec: 30, kmh: 35 },
+  ]);
+  const leaping = fixes.map((fix, index) => (index > 120 ? { ...fix, lat: 0 } : fix));
+  expect(keptFixes(leaping)).toEqual(fixes.slice(0, 101));
+});

@@ -1,4 +1,5 @@
-import { MINUTE_MS } from "../time/durations";
+import { distanceM } from "../geo/sphere";
+import { MINUTE_MS, SECOND_MS } from "../time/durations";
 import type { Fix } from "../track/fix";
 import { canReach } from "./gate";
 
@@ -9,6 +10,8 @@ type Run = { from: number; to: number; first: Fix; last: Fix; chained: number; p
 const RUNS_LOOKED_BACK = 200;
 /** At either end of a recording, a run this long is believed wherever it is. */
 const BELIEVED_RUN_MS = 5 * MINUTE_MS;
+/** Faster than a hang glider with the wind behind it. */
+const WANDERING_MS = 45;
 
 function runsOf(fixes: readonly Fix[]): Run[] {
   const runs: Run[] = [];
@@ -40,6 +43,18 @@ function longestChain(runs: readonly Run[]): Run[] {
   return chain.reverse();
 }
 
+/** A receiver often wanders off at an unlikely speed before it leaps. */
+function untilItWanders(fixes: readonly Fix[], run: Run): Fix[] {
+  const own = fixes.slice(run.from, run.to);
+  if (run.to === fixes.length) return own;
+  const wandersAt = own.findIndex((fix, index) => {
+    const before = own[index - 1];
+    if (!before || run.last.t - fix.t > MINUTE_MS) return false;
+    return distanceM(before, fix) > (WANDERING_MS * (fix.t - before.t)) / SECOND_MS;
+  });
+  return wandersAt < 0 ? own : own.slice(0, wandersAt);
+}
+
 /**
  * A corrupt file or a jammed receiver gives whole runs of fixes that agree with each other, far
  * from the pilot. This keeps the most fixes that one pilot could have flown.
@@ -54,5 +69,5 @@ export function flownByOnePilot(fixes: Fix[]): Fix[] {
     ...believed.filter((run) => run.to <= from),
     ...chain,
     ...believed.filter((run) => run.from >= to),
-  ].flatMap((run) => fixes.slice(run.from, run.to));
+  ].flatMap((run) => untilItWanders(fixes, run));
 }

@@ -10,8 +10,8 @@ const files = hasSamples ? JSON.parse(String(readSample("igc/expected.json"))).f
 const CORRECTED = {
   // Two fixes read 2,760 m above their neighbours.
   g02: { gnssAlt: { min: 186, max: 2875 } },
-  // After its first minute, every position is thousands of kilometres from the one before.
-  g12: { baroAlt: { min: 1902, max: 2115 }, gnssAlt: { min: 2012, max: 2283 } },
+  // After 15 s its positions wander, and then leap by thousands of kilometres each minute.
+  g12: { baroAlt: { min: 1912, max: 1934 }, gnssAlt: { min: 2070, max: 2096 } },
   g20: { baroAlt: null },
   // The file declares ellipsoid heights.
   g23: { gnssAlt: { min: expect.closeTo(1076, 0), max: expect.closeTo(3802, 0) } },
