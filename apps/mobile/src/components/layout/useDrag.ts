@@ -20,19 +20,20 @@ export function useDrag(handlers: DragHandlers) {
   latest.current = handlers;
 
   return useMemo(() => {
-    let start = { x: 0, y: 0 };
-    let finger = start;
+    // Objects, since the worklet plugin gives each callback its own copy of a variable.
+    const start = { x: 0, y: 0 };
+    const finger = { x: 0, y: 0 };
     const gesture = Gesture.Pan()
       .runOnJS(true)
       .minDistance(4)
       .maxPointers(1)
       .onBegin(({ absoluteX, absoluteY }) => {
-        start = { x: absoluteX, y: absoluteY };
-        finger = start;
+        Object.assign(start, { x: absoluteX, y: absoluteY });
+        Object.assign(finger, start);
         latest.current.onGrab?.();
       })
       .onUpdate(({ absoluteX, absoluteY }) => {
-        finger = { x: absoluteX, y: absoluteY };
+        Object.assign(finger, { x: absoluteX, y: absoluteY });
         latest.current.onDrag(finger.x - start.x, finger.y - start.y);
       })
       .onFinalize(({ state }) => {
@@ -43,7 +44,7 @@ export function useDrag(handlers: DragHandlers) {
 
     // On the web the gesture misses a move that crosses its view's edge, which may be the only one.
     function followPointer({ nativeEvent }: PointerEvent) {
-      finger = { x: nativeEvent.clientX, y: nativeEvent.clientY };
+      Object.assign(finger, { x: nativeEvent.clientX, y: nativeEvent.clientY });
     }
     return { gesture, onPointerMove: Platform.OS === "web" ? followPointer : undefined };
   }, []);
