@@ -1,5 +1,41 @@
-import type { Feature, Services } from "../../services";
+import { MINUTE_MS } from "@packages/domain/time/durations";
 
-export async function createCompetitionFeatures(_services: Services): Promise<Feature[]> {
-  return [];
+import { repeat } from "../../infra/repeat";
+import { createWorkerPool } from "../../infra/workerPool";
+import { createAuth } from "../../middleware/auth";
+import { createRateLimiter } from "../../middleware/rateLimit";
+import type { Feature, Services } from "../../services";
+import { createGuideRoute } from "../guide/guideRoute";
+import { createCompetitionRepository } from "./competitionRepository";
+import { createCompetitionRoute } from "./competitionRoute";
+import type { scoringJobs } from "./measureTracks";
+import { createMessageRepository } from "./messageRepository";
+import { createMessenger } from "./messenger";
+import { createResults } from "./results";
+import { createTaskRepository } from "./taskRepository";
+
+/** Competitions with their messenger, and the cross-country guide. */
+export async function createCompetitionFeatures(services: Services): Promise<Feature[]> {
+  const { database, logger, now } = services;
+  const { db } = database;
+  const auth = await createAuth(services);
+  const limiter = createRateLimiter(services);
+  const competitions = createCompetitionRepository(db);
+  const messages = createMessageRepository(db, now);
+  const tasks = createTaskRepository(db);
+  const scorers = createWorkerPool<typeof scoringJobs>("scoring", {
+    maxWaiting: 2000,
+    timeoutMs: 2 * MINUTE_MS,
+  });
+  const resultsOf = createResults(tasks, scorers);
+  const parts = { auth, limiter, competitions, messages };
+
+  return [
+    { routes: createCompetitionRoute({ ...parts, tasks, resultsOf, now }), stop: scorers.stop },
+    createMessenger(services, parts),
+    {
+      routes: createGuideRoute({ auth, limiter, db, now }),
+      ...repeat("Clearing competitions", 10 * MINUTE_MS, logger, competitions.removeDeserted),
+    },
+  ];
 }
