@@ -1,22 +1,24 @@
 import { competitionIdSchema } from "@packages/domain/competition/ids";
 import { joinCodeSchema } from "@packages/domain/competition/joinCode";
 import { userIdSchema } from "@packages/domain/live/ids";
-import { scoringRulesSchema } from "@packages/domain/scoring/rules";
+import { type ScoringRules, scoringRulesSchema } from "@packages/domain/scoring/rules";
 import { taskSchema } from "@packages/domain/task/task";
 import { z } from "zod";
 
 import { lineSchema } from "./text";
 
+export const USUAL_RULES: ScoringRules = {
+  wing: "paraglider",
+  nominalDistanceKm: 40,
+  minimumDistanceKm: 4,
+  nominalTimeHours: 1.5,
+};
+
 export const newCompetitionSchema = z.object({
   /** Given by the app, so that a repeated call makes one competition. */
   id: competitionIdSchema.optional(),
   name: lineSchema(80).min(1),
-  rules: scoringRulesSchema.default({
-    wing: "paraglider",
-    nominalDistanceKm: 40,
-    minimumDistanceKm: 4,
-    nominalTimeHours: 1.5,
-  }),
+  rules: scoringRulesSchema.default(USUAL_RULES),
 });
 
 export const joinSchema = z.object({ code: joinCodeSchema });

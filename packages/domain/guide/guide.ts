@@ -3,6 +3,7 @@ import type { XcKind } from "../xc/xcScore";
 
 /** A pilot's league score is the sum of this many best flights. */
 export const LEAGUE_FLIGHTS = 6;
+/** Every flight counts in the first league, and hike-and-fly days in the second too. */
 export const LEAGUES = ["flight", "hikefly"] as const;
 
 export const FLIGHT_CLASSES = ["free", "flat", "fai", "hikefly"] as const;

@@ -9,7 +9,7 @@ import { flightFiles, flights } from "@infra/drizzle/schema/flight";
 import type { CompetitionId } from "@packages/domain/competition/ids";
 import { InputError } from "@packages/domain/errors/inputError";
 import type { UserId } from "@packages/domain/live/ids";
-import { TASK_RULES, type Task, type TaskId, taskSchema } from "@packages/domain/task/task";
+import { type Task, type TaskId, taskSchema } from "@packages/domain/task/task";
 import type { FlightId } from "@packages/domain/track/ids";
 import { and, eq, inArray } from "drizzle-orm";
 import { HTTPException } from "hono/http-exception";
@@ -39,7 +39,7 @@ export async function reopenTask(tx: Db, id: CompetitionId, taskId: TaskId, dead
   await revise(tx, id);
   const task = { ...(await requireTask(tx, id, taskId)).task, deadline };
   if (!taskSchema.safeParse(task).success) {
-    throw new InputError("deadlineAfterStart", TASK_RULES.deadlineAfterStart);
+    throw new InputError("deadlineAfterStart", "The deadline must be after the start.");
   }
   await tx.update(competitionTasks).set({ task }).where(isTask(id, taskId));
 }

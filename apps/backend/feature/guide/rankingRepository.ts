@@ -4,10 +4,10 @@ import {
   CHALLENGES,
   type FlightClass,
   LEAGUE_FLIGHTS,
+  type LEAGUES,
   SHAPES_OF_CLASS,
 } from "@packages/domain/guide/guide";
 import type { UserId } from "@packages/domain/live/ids";
-import type { RecordingKind } from "@packages/domain/track/recordingKind";
 import type { PageQuery } from "@packages/types/guide";
 import { and, count, desc, eq, gt, gte, inArray, lt, lte, type SQL, sql } from "drizzle-orm";
 
@@ -60,7 +60,7 @@ export function createRankingRepository(db: Db) {
       return { items: await Promise.all(items), more: offset + limit < CHALLENGES.length };
     },
 
-    league(kind: RecordingKind, season: number, page: PageQuery) {
+    league(league: (typeof LEAGUES)[number], season: number, page: PageQuery) {
       const scored = db
         .select({
           userId: flights.userId,
@@ -72,7 +72,7 @@ export function createRankingRepository(db: Db) {
         .where(
           and(
             inGuide,
-            eq(flights.kind, kind),
+            inClass(league === "hikefly" ? league : null),
             gt(flights.xcPoints, 0),
             gte(flights.startedAt, new Date(Date.UTC(season, 0))),
             lt(flights.startedAt, new Date(Date.UTC(season + 1, 0))),

@@ -1,4 +1,13 @@
-import type { Saga } from "redux-saga";
+import { forgetDeletedAccount, keepConnected } from "./connectionSagas";
+import { messengerSlice } from "./messengerSlice";
+import { announcePushes } from "./pushSagas";
+import { followDeadline, reportSafety } from "./raceSagas";
 
-export const competitionsReducers = {};
-export const competitionsSagas: Saga[] = [];
+export const competitionsReducers = { messenger: messengerSlice.reducer };
+export const competitionsSagas = [
+  announcePushes,
+  keepConnected,
+  forgetDeletedAccount,
+  followDeadline,
+  reportSafety,
+];

@@ -1,0 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+import ListOrdered from "lucide-react-native/icons/list-ordered";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import Share2 from "lucide-react-native/icons/share-2";
+import Users from "lucide-react-native/icons/users";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { competitionIds as ids } from "@/testIds/competitions";
+import { FaultBanner } from "../account/FaultBanner";
+import { Button } from "../common/Button";
+import { DeleteButton } from "../common/DeleteButton";
+import { Page } from "../common/Page";
+import { Row } from "../common/Row";
+import { Section } from "../common/Section";
+import { Segmented } from "../common/Segmented";
+import { Text } from "../common/Text";
+import { TaskRow } from "../tasks/TaskRow";
+import { type Membership, memberPage } from "./memberPage";
+import { PublishSheet } from "./PublishSheet";
+import { TASK_DAYS, useCompetitionPage } from "./useCompetitionPage";
+import { useOpenTask } from "./useOpenTask";
+
+function Overview(membership: Membership) {
+  const { competition, organiser } = membership;
+  const { id: competitionId, tasks } = competition;
+  const { t } = useTranslation(["competitions", "common"]);
+  const navigation = useNavigation();
+  const openTask = useOpenTask();
+  const { day, setDay, share, publish, leave, busy, fault } = useCompetitionPage(membership);
+  const [publishing, setPublishing] = useState(false);
+
+  return (
+    <Page title={competition.name} subtitle={organiser ? t("organiser") : undefined}>
+      <View className="gap-2">
+        <Row
+          icon={MessageSquare}
+          title={t("messenger.title")}
+          testID={ids.messenger}
+          onPress={() => navigation.navigate("Messenger", { competitionId })}
+        />
+        <Row
+          icon={Users}
+          title={t("members")}
+          testID={ids.members}
+          onPress={() => navigation.navigate("Members", { competitionId })}
+        />
+        <Row icon={Share2} title={competition.code} detail={t("code")} onPress={share} />
+      </View>
+      <Section title={t("common:tab.tasks")}>
+        {organiser && (
+          <Button label={t("publish")} testID={ids.publish} onPress={() => setPublishing(true)} />
+        )}
+        {tasks.length === 0 && <Text className="px-1 text-muted">{t("noTasks")}</Text>}
+        {tasks.map((task) => (
+          <View key={task.id}>
+            <TaskRow task={task} testID={ids.task} onPress={() => openTask(task)} />
+            <Button
+              variant="quiet"
+              icon={ListOrdered}
+              label={t("results.title")}
+              className="self-end"
+              testID={ids.results}
+              onPress={() => navigation.navigate("Results", { competitionId, taskId: task.id })}
+            />
+          </View>
+        ))}
+      </Section>
+      <FaultBanner fault={fault} />
+      <DeleteButton label={t("leave")} busy={busy} onDelete={leave} testID={ids.leave} />
+      {publishing && (
+        <PublishSheet title={t("publish")} publish={publish} onClose={() => setPublishing(false)}>
+          <Segmented
+            choices={TASK_DAYS}
+            value={day}
+            labelOf={(each) => t(each)}
+            onChange={setDay}
+          />
+        </PublishSheet>
+      )}
+    </Page>
+  );
+}
+
+export const CompetitionPage = memberPage(Overview);

@@ -1,0 +1,48 @@
+import { taskIdSchema } from "@packages/domain/task/task";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
+
+import { competitionApi } from "@/api/competitionApi";
+import { connectionFault } from "@/api/connectionFault";
+import { useLoaded } from "@/hooks/useLoaded";
+import { useRouteParams } from "@/navigation/useRouteParams";
+import { resultRepository } from "@/repositories/resultRepository";
+import type { Membership } from "./memberPage";
+import { refresh } from "./useCompetitionPage";
+import { useRequest } from "./useRequest";
+
+export function useResults(membership: Membership) {
+  const { id, tasks } = membership.competition;
+  const userId = membership.user.id;
+  const { taskId } = useRouteParams<"Results">();
+  const navigation = useNavigation();
+  const { run, busy, fault } = useRequest();
+
+  const loaded = useLoaded(
+    useCallback(async () => {
+      try {
+        const list = await competitionApi.results(id, taskIdSchema.parse(taskId));
+        await resultRepository.keep(userId, id, taskId, list);
+        return { ...list, offline: false };
+      } catch (error) {
+        const kept = connectionFault(error) && (await resultRepository.find(userId, taskId));
+        if (!kept) throw error;
+        return { ...kept, offline: true };
+      }
+    }, [userId, id, taskId]),
+  );
+
+  const task = tasks.find((each) => each.id === taskId);
+  return {
+    ...{ task, loaded, busy, fault },
+    markTrackless: () =>
+      task && run(() => competitionApi.markTrackless(id, task.id, userId).then(loaded.reload)),
+    withdraw: () =>
+      task &&
+      run(async () => {
+        await competitionApi.withdraw(id, task.id);
+        await refresh(membership);
+        navigation.goBack();
+      }),
+  };
+}

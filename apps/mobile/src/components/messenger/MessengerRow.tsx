@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import { useTranslation } from "react-i18next";
+
+import { useAppSelector } from "@/store/hooks";
+import { competitionIds } from "@/testIds/competitions";
+import { Row } from "../common/Row";
+import { useCompetitions } from "../competitions/useCompetitions";
+
+/** For the flight menu: opens the messenger of the task being flown, else of the newest competition. */
+export function MessengerRow({ onOpen }: { onOpen: () => void }) {
+  const { t } = useTranslation("competitions");
+  const navigation = useNavigation();
+  const taskId = useAppSelector((state) => state.recording.flight?.taskId);
+  const { data: all } = useCompetitions();
+  const competition = all?.find(({ tasks }) => tasks.some(({ id }) => id === taskId)) ?? all?.[0];
+  if (!competition) return null;
+  return (
+    <Row
+      icon={MessageSquare}
+      title={t("messenger.title")}
+      detail={competition.name}
+      trailing={null}
+      testID={competitionIds.messenger}
+      onPress={() => {
+        onOpen();
+        navigation.navigate("Messenger", { competitionId: competition.id });
+      }}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { UserId } from "@packages/domain/live/ids";
+import { i18n } from "@packages/i18n/i18n";
+import type { Push } from "@packages/platform/pushGate";
+import type { Message } from "@packages/types/messenger";
+import { buffers, eventChannel } from "redux-saga";
+import { call, put, select, takeEvery } from "typed-redux-saga";
+
+import { formatFor } from "@/format/format";
+import { localPushGate } from "@/platform/localPushGate";
+import { notifications } from "@/platform/notifications";
+import { competitionRepository } from "@/repositories/competitionRepository";
+import { alertRaised } from "../alerts/alertsSlice";
+import { unitsPreference } from "../preferences/appPreferences";
+import { isAlarming, messageText } from "./messageText";
+
+/** Race direction and safety reports are pushed; the pilots' talk is not. */
+export function* pushMessage(userId: UserId, message: Message) {
+  const isSafetyReport = message.kind === "location" && message.payload.safety !== undefined;
+  if (message.authorId === userId || !(message.byOrganiser || isSafetyReport)) return;
+  const competition = yield* call(competitionRepository.find, userId, message.competitionId);
+  if (!competition || message.id <= competition.historyEnd) return;
+  const format = formatFor(yield* select(unitsPreference.select), i18n.language);
+  localPushGate.deliver({
+    id: `${competition.id}.${message.id}`,
+    // With its time, since a missed alert may sound hours later.
+    title: `${message.author} · ${format.dateTime(Date.parse(message.sentAt))}`,
+    body: messageText(message, competition, format),
+    urgent: isAlarming(message),
+  });
+}
+
+export function* announcePushes() {
+  const pushes = eventChannel<Push>(localPushGate.onReceive, buffers.expanding());
+  yield* takeEvery(pushes, function* ({ urgent, ...push }) {
+    if (urgent) yield* put(alertRaised({ ...push, tone: "danger", sound: "siren" }));
+    else yield* call(() => notifications.show(push).catch(() => {}));
+  });
+}
