@@ -19,6 +19,49 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_private_token_unique" UNIQUE("private_token")
 );
 --> statement-breakpoint
+CREATE TABLE "competition_tasks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"competition_id" uuid NOT NULL,
+	"task" json NOT NULL,
+	"published_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "competitions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"code" text NOT NULL,
+	"rules" json NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"last_message_id" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "competitions_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "competition_members" (
+	"competition_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"organiser" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "competition_members_competition_id_user_id_pk" PRIMARY KEY("competition_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "competition_messages" (
+	"competition_id" uuid NOT NULL,
+	"id" integer NOT NULL,
+	"author_id" uuid NOT NULL,
+	"draft_id" uuid NOT NULL,
+	"draft" json NOT NULL,
+	"by_organiser" boolean NOT NULL,
+	"for_organisers" boolean NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "competition_messages_competition_id_id_pk" PRIMARY KEY("competition_id","id"),
+	CONSTRAINT "competition_messages_once" UNIQUE("author_id","competition_id","draft_id")
+);
+--> statement-breakpoint
+CREATE TABLE "competition_trackless_pilots" (
+	"task_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "competition_trackless_pilots_task_id_user_id_pk" PRIMARY KEY("task_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "flight_files" (
 	"flight_id" uuid PRIMARY KEY NOT NULL,
 	"igc_gzip" "bytea" NOT NULL,
@@ -43,6 +86,13 @@ CREATE TABLE "flights" (
 	"igc_sha256" text NOT NULL,
 	"uploaded_at" timestamp with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "flights_file_once" UNIQUE("user_id","igc_sha256")
+);
+--> statement-breakpoint
+CREATE TABLE "guide_routes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"task" json NOT NULL,
+	"published_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "live_media" (
@@ -138,8 +188,16 @@ CREATE TABLE "wind_stations" (
 	"tower" boolean NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "competition_tasks" ADD CONSTRAINT "competition_tasks_competition_id_competitions_id_fk" FOREIGN KEY ("competition_id") REFERENCES "public"."competitions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competition_members" ADD CONSTRAINT "competition_members_competition_id_competitions_id_fk" FOREIGN KEY ("competition_id") REFERENCES "public"."competitions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competition_members" ADD CONSTRAINT "competition_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competition_messages" ADD CONSTRAINT "competition_messages_competition_id_competitions_id_fk" FOREIGN KEY ("competition_id") REFERENCES "public"."competitions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competition_messages" ADD CONSTRAINT "competition_messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competition_trackless_pilots" ADD CONSTRAINT "competition_trackless_pilots_task_id_competition_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."competition_tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "competition_trackless_pilots" ADD CONSTRAINT "competition_trackless_pilots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flight_files" ADD CONSTRAINT "flight_files_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flights" ADD CONSTRAINT "flights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guide_routes" ADD CONSTRAINT "guide_routes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_media" ADD CONSTRAINT "live_media_flight_id_live_sessions_flight_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."live_sessions"("flight_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_media_chunks" ADD CONSTRAINT "live_media_chunks_media_id_live_media_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."live_media"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_points" ADD CONSTRAINT "live_points_flight_id_live_sessions_flight_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."live_sessions"("flight_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -147,7 +205,11 @@ ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_user_id_users_id_fk" F
 ALTER TABLE "mirror_tracks" ADD CONSTRAINT "mirror_tracks_flight_id_live_sessions_flight_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."live_sessions"("flight_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flight_thermals" ADD CONSTRAINT "flight_thermals_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wind_readings" ADD CONSTRAINT "wind_readings_station_id_wind_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."wind_stations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "competition_tasks_competition" ON "competition_tasks" USING btree ("competition_id");--> statement-breakpoint
+CREATE INDEX "competition_members_user" ON "competition_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "flights_user" ON "flights" USING btree ("user_id","started_at");--> statement-breakpoint
+CREATE INDEX "guide_routes_user" ON "guide_routes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "guide_routes_newest" ON "guide_routes" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "live_media_flight" ON "live_media" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "live_sessions_user" ON "live_sessions" USING btree ("user_id","started_at");--> statement-breakpoint
 CREATE INDEX "live_sessions_started_at" ON "live_sessions" USING btree ("started_at");--> statement-breakpoint

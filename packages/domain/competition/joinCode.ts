@@ -8,7 +8,7 @@ export const JOIN_CODE_LENGTH = 8;
 export const joinCodeSchema = z
   .string()
   .max(500)
-  .transform((typed) => /\/join\/([^/?#\s]+)/.exec(typed)?.[1] ?? typed)
+  .transform((typed) => /\/join\/([^/?#\s]+)/i.exec(typed)?.[1] ?? typed)
   .transform((code) => code.replace(/[\s-]/g, "").toUpperCase())
   .pipe(z.string().regex(new RegExp(`^[${JOIN_CODE_LETTERS}]{${JOIN_CODE_LENGTH}}$`)));
 
