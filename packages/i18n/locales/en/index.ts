@@ -12,6 +12,7 @@ import logbook from "./logbook.json";
 import manual from "./manual.json";
 import maps from "./maps.json";
 import onboarding from "./onboarding.json";
+import permissions from "./permissions.json";
 import replay from "./replay.json";
 import session from "./session.json";
 import settings from "./settings.json";
@@ -33,6 +34,7 @@ export default {
   manual,
   maps,
   onboarding,
+  permissions,
   replay,
   session,
   settings,

@@ -15,7 +15,7 @@ function phoneLanguage(): Language {
   return spoken.find(Boolean) ?? "en";
 }
 
-export function applyLanguage(choice: Language | null): Promise<void> {
+export function applyLanguage(choice: Language | null): Promise<boolean> {
   return switchLanguage(choice ?? phoneLanguage());
 }
 
