@@ -1,6 +1,7 @@
 import airspace from "./airspace.json";
 import altitudes from "./altitudes.json";
 import battery from "./battery.json";
+import competitions from "./competitions.json";
 import devices from "./devices.json";
 import editing from "./editing.json";
 import firstFlight from "./firstFlight.json";
@@ -32,6 +33,7 @@ export default {
   tasks,
   hikeAndFly,
   touchAndGo,
+  competitions,
   devices,
   battery,
   troubleshooting,
