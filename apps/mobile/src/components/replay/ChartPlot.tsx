@@ -83,11 +83,20 @@ export function ChartPlot({ replay, window, shown, width, height }: Props) {
         />
       ))}
       {heights.length > 0 &&
-        [high, low].map((metres) => (
-          <SvgText key={metres} x={2} y={metres === high ? 11 : floor - 3} {...label}>
-            {format.altitude(metres).text}
-          </SvgText>
-        ))}
+        [high, low].flatMap((metres) =>
+          [colors.ground, "none"].map((halo) => (
+            <SvgText
+              key={halo + metres}
+              x={2}
+              y={metres === high ? 11 : floor - 3}
+              stroke={halo}
+              strokeWidth={3}
+              {...label}
+            >
+              {format.altitude(metres).text}
+            </SvgText>
+          )),
+        )}
       {tickTimes(window, width).map((t) => (
         <SvgText key={t} x={x(t)} y={floor + 13} textAnchor="middle" {...label}>
           {format.time(t, { utc })}

@@ -28,7 +28,7 @@ function Grid({ figures }: { figures: Figure[] }) {
 type Props = { replay: Replay; score: XcScore | null };
 
 export function MainFigures({ replay: { analysis, recording }, score }: Props) {
-  const { t } = useTranslation("replay");
+  const { t } = useTranslation(["replay", "common"]);
   const format = useFormat();
   const { stats, maxClimbMs, maxSinkMs, maxSpeedMs } = recording.summary;
   const airtimeMs = stats.airtime * SECOND_MS;
@@ -37,7 +37,11 @@ export function MainFigures({ replay: { analysis, recording }, score }: Props) {
   const circlingPercent = airtimeMs > 0 ? (100 * analysis.circlingMs) / airtimeMs : null;
 
   const figures: Figure[] = [
-    ["airtime", t("stat.airtime"), { value: format.duration(airtimeMs) }],
+    [
+      "airtime",
+      t("stat.airtime"),
+      { value: format.duration(airtimeMs), unit: t("common:span.hours", { value: "" }).trim() },
+    ],
     ...SOURCES.map(
       (source): Figure => [
         `max.${source}`,

@@ -7,11 +7,12 @@ import { Pending } from "@/components/common/Pending";
 import { FlightDetailsButton } from "@/components/logbook/FlightDetailsButton";
 import { replayIds } from "@/testIds/replay";
 import { ReplayBody } from "./ReplayBody";
+import { ShareButton } from "./ShareButton";
 import { useReplayPage } from "./useReplayPage";
 
 export function ReplayPage() {
   const { t } = useTranslation("replay");
-  const { flight, loaded, markSegment, title, subtitle } = useReplayPage();
+  const { flight, entry, loaded, markSegment, title, subtitle } = useReplayPage();
   const replay = loaded.data;
 
   return (
@@ -19,7 +20,14 @@ export function ReplayPage() {
       title={title}
       subtitle={subtitle}
       scroll={false}
-      actions={flight && <FlightDetailsButton flightId={flight.id} />}
+      actions={
+        entry && (
+          <>
+            <ShareButton entry={entry} />
+            <FlightDetailsButton flightId={entry.id} />
+          </>
+        )
+      }
       testID={replayIds.page}
     >
       {replay === null || flight === null ? (

@@ -97,7 +97,7 @@ export function trackLayers(colors: Colors): MapLayer[] {
 export function markLayers(colors: Colors): MapLayer[] {
   return [
     line("route", { "line-color": ROUTE_COLOR, "line-width": 1.5 }),
-    disc("thermal", 7, "transparent", colors.ink),
+    disc("thermal", 5.5, "transparent", colors.ink),
     disc("turnpoint", 3.5, ROUTE_COLOR, colors.outline),
     disc("launch", 6, colors.good, colors.surface),
     disc("landing", 6, colors.ink, colors.surface),

@@ -18,7 +18,7 @@ export function useOrbit(scene: Scene, { width, height }: Size) {
     zoom: 1,
     focus: MIDDLE,
   });
-  const radiusDp = Math.min(width * 0.42, height * 0.48);
+  const radiusDp = Math.min(width * 0.42, height * 0.56);
   const project = useMemo(() => {
     const focus = orbit.zoom > 1 ? orbit.focus : MIDDLE;
     return projection({ ...orbit, focus }, { x: width / 2, y: height * 0.52 }, radiusDp);

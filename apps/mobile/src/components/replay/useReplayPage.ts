@@ -13,6 +13,7 @@ import { useNotice } from "@/hooks/useNotice";
 import { usePreference } from "@/hooks/usePreference";
 import { useRouteParams } from "@/navigation/useRouteParams";
 import { FLIGHTS, flightRepository } from "@/repositories/flightRepository";
+import { loadHazardEnvironment } from "@/repositories/hazardEnvironment";
 import { logbookRepository } from "@/repositories/logbookRepository";
 import { framePause } from "@/store/logbook/trackedFlight";
 import { utcPreference } from "./preferences";
@@ -23,7 +24,10 @@ async function loadReplay(flightId: string): Promise<Replay | null> {
   const flight = await flightRepository.find(flightId);
   if (!flight) return null;
   const samples = await flightRepository.samplesOf(flight.id);
-  return runInSlices(openReplay(samples, flight.kind), framePause());
+  const fixes = samples.filter((sample) => sample.kind === "fix");
+  // Damaged airspace or terrain must not keep a flight from opening.
+  const env = await loadHazardEnvironment(fixes).catch(() => undefined);
+  return runInSlices(openReplay(samples, flight.kind, { env }), framePause());
 }
 
 export function useReplayPage() {
@@ -64,6 +68,7 @@ export function useReplayPage() {
   const markSegment: MarkSegment | null = ended ? (...change) => mark(flight, ...change) : null;
   return {
     flight,
+    entry,
     loaded,
     markSegment,
     title: entry ? entryTitle(entry, format) : t("title"),
