@@ -84,12 +84,12 @@ describe.skipIf(!hasSamples)("real files", () => {
     // Two fixes read 2,760 m above their neighbours.
     g02: { gnssAlt: { min: 186, max: 2875 } },
     g08: { pilot: "Žofie Příkladová" },
-    // Only the first minute is sound.
+    // Only the first seconds are sound.
     g12: {
-      baroAlt: { min: 1902, max: 2115 },
-      gnssAlt: { min: 2012, max: 2283 },
+      baroAlt: { min: 1912, max: 1934 },
+      gnssAlt: { min: 2070, max: 2096 },
       skippedLines: 60,
-      lastFix: "2024-08-31T08:57:05Z",
+      lastFix: "2024-08-31T08:56:21Z",
     },
     g20: { baroAlt: null },
     // The last line steps back in time.

@@ -16,7 +16,7 @@ export type Figures = {
   thumbnail: string;
 };
 
-function figuresOf(tracked: TrackedRecording): Figures {
+export function figuresOf(tracked: TrackedRecording): Figures {
   const airtimesMs = tracked.summary.segments
     .filter((segment) => !segment.groundTravel)
     .map(({ takeoffT, landingT }) => landingT - takeoffT);
