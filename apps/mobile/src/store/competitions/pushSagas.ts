@@ -13,6 +13,14 @@ import { alertRaised } from "../alerts/alertsSlice";
 import { unitsPreference } from "../preferences/appPreferences";
 import { isAlarming, messageText } from "./messageText";
 
+/** A longer text would push the card's Dismiss button off a small screen. */
+const GLANCE_LENGTH = 160;
+
+function glanceAt(text: string): string {
+  const letters = [...text.replace(/\s*\n\s*/g, " · ")];
+  return letters.slice(0, GLANCE_LENGTH).join("") + (letters.length > GLANCE_LENGTH ? "…" : "");
+}
+
 /** Race direction and safety reports are pushed; the pilots' talk is not. */
 export function* pushMessage(userId: UserId, message: Message) {
   const isSafetyReport = message.kind === "location" && message.payload.safety !== undefined;
@@ -22,9 +30,9 @@ export function* pushMessage(userId: UserId, message: Message) {
   const format = formatFor(yield* select(unitsPreference.select), i18n.language);
   localPushGate.deliver({
     id: `${competition.id}.${message.id}`,
+    title: glanceAt(messageText(message, competition, format)),
     // With its time, since a missed alert may sound hours later.
-    title: `${message.author} · ${format.dateTime(Date.parse(message.sentAt))}`,
-    body: messageText(message, competition, format),
+    body: `${message.author} · ${format.dateTime(Date.parse(message.sentAt))}`,
     urgent: isAlarming(message),
   });
 }
