@@ -4,7 +4,7 @@ import { taskIdSchema, taskSchema } from "../task/task";
 import { DAY_MS, MINUTE_MS } from "../time/durations";
 import type { Fix } from "../track/fix";
 import type { RecordingKind } from "../track/recordingKind";
-import type { FlightEvent, FlightState, Terrain } from "../tracker/flightState";
+import type { FlightEvent, FlightState } from "../tracker/flightState";
 import { attemptSchema } from "./attempts";
 import type { CourseEvent } from "./courseEvent";
 import { type Polar, polarSchema } from "./finalGlide";
@@ -80,7 +80,6 @@ export function stepCourse(
   flight: FlightState,
   sample: Fix | CourseInput,
   events: Events,
-  _terrain: Terrain,
 ): CourseState {
   const { progress, safety, session } = course;
   switch (sample.kind) {

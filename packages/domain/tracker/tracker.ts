@@ -60,14 +60,14 @@ export function stepTracker(
     case "startNow":
       break;
     default:
-      next.course = stepCourse(state.course, state, sample, events, env);
+      next.course = stepCourse(state.course, state, sample, events);
   }
   return { state: next, events };
 }
 
 function advance(next: Draft, passed: Fix, events: TrackerEvent[], env: TrackerEnvironment): void {
   const fix = advanceFlight(next, passed, events, env);
-  next.course = stepCourse(next.course, next, fix, events, env);
+  next.course = stepCourse(next.course, next, fix, events);
   next.hazards = stepHazards(next.hazards, next, events, env);
 }
 

@@ -8,10 +8,9 @@ import { usePlaced } from "./usePlaced";
 import { useWind } from "./useWind";
 
 const MAX_LABELS = 8;
-const WIDE_ZOOM = 9;
 
 /** The wind stations around the pilot, on the flight map. The nearest carry their figures. */
-export function WindOverlay({ zoom = WIDE_ZOOM }: { zoom?: number }) {
+export function WindOverlay({ zoom }: { zoom: number }) {
   const position = useFlightPosition();
   const box = useMemo(() => position && boxAround(position), [position]);
   const wind = useWind(box);
