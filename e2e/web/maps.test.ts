@@ -7,7 +7,7 @@ import type { Page } from "@playwright/test";
 
 import { openApp, pickFiles, press } from "../helpers/app";
 import { installReceiver, sendFixes } from "../helpers/receiver";
-import { startTileServer, TILE_COLOR } from "../helpers/tileServer";
+import { GROUND_M, startTileServer, TILE_COLOR } from "../helpers/tileServer";
 import { expect, test } from "../setup/fixtures";
 import { startGlider } from "../setup/glider";
 
@@ -92,6 +92,7 @@ test("a cell that failed is retried, and then works with the tile server stopped
   page,
   guard,
 }) => {
+  test.slow();
   guard.allow(/Failed to load resource/);
   const folder = await mkdtemp(join(tmpdir(), "airspace-"));
   await mkdir(join(folder, "zones"));
@@ -127,8 +128,10 @@ test("a cell that failed is retried, and then works with the tile server stopped
       .poll(async () => greenness(await mapColor(page)))
       .toBeGreaterThan(0.8 * greenness(TILE_COLOR));
 
-    await flyAndOpenSideView(page, [{ sec: 20, kmh: 35, climbMs: -1 }]);
+    const rest = await flyAndOpenSideView(page, [{ sec: 30, kmh: 35, climbMs: -1 }]);
     await expect(visible(page, "airspace.sideView").locator("polygon")).toHaveCount(1);
+    await sendFixes(page, rest);
+    await expect(visible(page, "tile.heightAboveGround")).toContainText(String(1770 - GROUND_M));
   } finally {
     tiles.stop();
     await page.close();

@@ -74,7 +74,11 @@ export function HazardOverlay() {
           {
             type: "fill",
             filter: ["==", ["get", "active"], true],
-            paint: { "fill-color": ["get", "color"], "fill-opacity": 0.14 },
+            // Zones overhead lie many deep, and their tints add up.
+            paint: {
+              "fill-color": ["get", "color"],
+              "fill-opacity": ["case", ["get", "fromGround"], 0.16, 0.04],
+            },
           },
           { type: "line", paint: { "line-color": halo, "line-width": 4, "line-opacity": 0.7 } },
           {

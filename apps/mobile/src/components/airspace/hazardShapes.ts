@@ -32,6 +32,7 @@ export function zoneShapes(zones: Zone[], coloring: ZoneColoring, t: number): Fe
         feature(ringGeometry(zone.polygon), {
           color: zoneColor(zone, coloring),
           active: isActive(zone, t),
+          fromGround: zone.floor.reference === "surface",
         }),
       ),
   );

@@ -1,6 +1,7 @@
 import { NEARBY_M } from "@packages/domain/airspace/encounter";
 import { nominalM } from "@packages/domain/airspace/limit";
 import { sight } from "@packages/domain/airspace/outline";
+import { sectionOf, type Zone } from "@packages/domain/airspace/zone";
 import { boxAround } from "@packages/domain/map/boxIndex";
 import { MINUTE_MS } from "@packages/domain/time/durations";
 import { useMemo } from "react";
@@ -15,7 +16,9 @@ export const LISTED_WITHIN_M = 2 * NEARBY_M;
 
 const roughPosition = () => location.roughPosition();
 
-/** The zones around the pilot, lowest floor first. */
+const onlyInforms = (zone: Zone) => Number(sectionOf(zone) === "information");
+
+/** The zones around the pilot, lowest floor first, and information regions last. */
 export function useNearbyZones() {
   const clock = useNow(MINUTE_MS);
   const flying = useInstrument(
@@ -40,6 +43,7 @@ export function useNearbyZones() {
       .filter(({ distanceM }) => distanceM < Infinity)
       .sort(
         (a, b) =>
+          onlyInforms(a.zone) - onlyInforms(b.zone) ||
           nominalM(a.zone.floor, groundM) - nominalM(b.zone.floor, groundM) ||
           a.distanceM - b.distanceM,
       );
