@@ -21,6 +21,7 @@ import { Row } from "../common/Row";
 import { Segmented } from "../common/Segmented";
 import { Sheet } from "../common/Sheet";
 import { SwitchRow } from "../common/SwitchRow";
+import { MessengerRow } from "../messenger/MessengerRow";
 import { useMute } from "./useMute";
 
 type Command = "startNow" | "race" | "edit" | "weather" | "lock" | "home";
@@ -81,6 +82,7 @@ export function FlightMenu({ onLock, onClose }: { onLock: () => void; onClose: (
         () => navigation.navigate("LayoutEditor"),
         unsaved ? t("menu.unsaved") : undefined,
       )}
+      <MessengerRow onOpen={onClose} />
       {item("weather", Wind, () => navigation.navigate("Weather"))}
       <SwitchRow
         icon={VolumeOff}

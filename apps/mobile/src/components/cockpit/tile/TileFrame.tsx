@@ -1,3 +1,4 @@
+import { readyForCapitals } from "@packages/i18n/i18n";
 import { memo, type ReactNode, useMemo } from "react";
 import { Pressable, Text, View } from "react-native";
 
@@ -107,7 +108,7 @@ export const TileLabel = memo(function TileLabel({ text, width, wraps }: LabelPr
         textAlign: wraps ? "center" : "left",
       }}
     >
-      {text}
+      {readyForCapitals(text)}
     </Text>
   );
 });
