@@ -10,13 +10,14 @@ import { Text } from "../common/Text";
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_OFFER_MS = 8000;
-/** Clears the tab bar and a page's buttons. */
-const LIFT = 76;
+/** Clears the tab bar and a page's buttons. In flight it clears the tiles instead. */
+const LIFT = { onGround: 76, inFlight: 2 };
 
 export function NoticeBar() {
   const dispatch = useDispatch();
   const { bottom } = useSafeAreaInsets();
   const notice = useAppSelector((state) => state.alerts.notice);
+  const inFlight = useAppSelector((state) => state.recording.flight !== null);
 
   useEffect(() => {
     if (!notice) return;
@@ -33,14 +34,14 @@ export function NoticeBar() {
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 items-center px-4"
-      style={{ bottom: bottom + LIFT }}
+      style={{ bottom: bottom + (inFlight && !offer ? LIFT.inFlight : LIFT.onGround) }}
     >
       <View
         role="status"
         aria-live="polite"
         pointerEvents={offer ? "auto" : "none"}
         testID={commonIds.notice}
-        className="min-h-14 w-full max-w-md flex-row items-center rounded-2xl bg-ink"
+        className="min-h-10 w-full max-w-md flex-row items-center rounded-2xl bg-ink"
       >
         <Text className="flex-1 px-4 py-2 text-onInk">{text}</Text>
         {offer && (

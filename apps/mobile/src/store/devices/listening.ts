@@ -2,7 +2,7 @@ import type { Decoded, DeviceMessage } from "@packages/domain/device/messages";
 import { PROFILES } from "@packages/domain/device/profiles";
 import type { BluetoothLink } from "@packages/platform/bluetooth";
 import { buffers, channel } from "redux-saga";
-import { put, select, take } from "typed-redux-saga";
+import { delay, put, race, select, take } from "typed-redux-saga";
 
 import { deviceHeard } from "./devicesSlice";
 
@@ -23,7 +23,11 @@ export function* listenTo(id: string, link: BluetoothLink) {
   let toldT = 0;
   try {
     for (;;) {
-      gathered.push(...(yield* take(arrivals)).filter((decoded) => decoded !== "ignored"));
+      const { arrived } = yield* race({
+        arrived: take(arrivals),
+        ...(gathered.length > 0 && { paused: delay(GATHER_MS) }),
+      });
+      gathered.push(...(arrived ?? []).filter((decoded) => decoded !== "ignored"));
       const t = Date.now();
       const messages = gathered.filter(isMessage);
       const canWait =

@@ -3,9 +3,12 @@ import { i18n } from "@packages/i18n/i18n";
 import { isAnyOf } from "@reduxjs/toolkit";
 import { buffers } from "redux-saga";
 import { actionChannel, call, put, select, take, takeEvery } from "typed-redux-saga";
+import { z } from "zod";
 
 import { layoutRepository } from "@/repositories/layoutRepository";
 import { alertRaised, noticeHidden, noticeShown } from "../alerts/alertsSlice";
+import { definePreference } from "../preferences/definePreference";
+import { recordingOpened } from "../recording/recordingSlice";
 import {
   editingCancelled,
   editRedone,
@@ -18,6 +21,7 @@ import {
   layoutSaved,
   layoutsLoaded,
   pageReplaced,
+  pageShown,
   storageChanged,
 } from "./layoutSlice";
 
@@ -80,5 +84,19 @@ function* offerUndo() {
   });
 }
 
+const pagePreference = definePreference("cockpitPage", z.int().min(0), 0);
+
+/** After a kill in flight, the pilot gets back the page that was showing. */
+function* keepPage() {
+  yield* takeEvery(pageShown, function* ({ payload }) {
+    yield* put(pagePreference.set(payload));
+  });
+  yield* takeEvery(recordingOpened, function* ({ payload: { cause } }) {
+    if (cause === "recovered") yield* put(pageShown(yield* select(pagePreference.select)));
+    else
+      yield* put(pagePreference.set(yield* select((state: RootState) => state.layout.pageIndex)));
+  });
+}
+
 export const layoutReducers = { layout: layoutReducer };
-export const layoutSagas = [keepLayoutsStored, offerUndo];
+export const layoutSagas = [keepLayoutsStored, offerUndo, keepPage];

@@ -2,7 +2,12 @@ import Svg, { Path } from "react-native-svg";
 
 type Props = { size: number; color: string };
 
-const TRENDS = { "+": "M12 2L24 22H0Z", "−": "M12 22L24 2H0Z", "": "M4 10H20V14H4Z" };
+/** Level flight keeps the room and draws a dot, since a bar would read as a minus. */
+const TRENDS = {
+  "+": "M12 2L24 22H0Z",
+  "−": "M12 22L24 2H0Z",
+  "": "M12 8a4 4 0 1 0 0 8a4 4 0 1 0 0-8",
+};
 
 export function TrendSymbol({ size, color, sign }: Props & { sign: keyof typeof TRENDS }) {
   return (
