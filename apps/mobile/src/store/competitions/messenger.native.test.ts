@@ -160,7 +160,7 @@ describe("the messenger, with timers frozen", () => {
     server.reachable = true;
     await record(35);
     expect(store.getState().alerts.raised).toMatchObject([
-      { body: "Task stopped", tone: "danger" },
+      { title: "Task stopped", tone: "danger" },
     ]);
     await startApp();
     await record(60);
@@ -221,6 +221,12 @@ describe("the messenger, with timers frozen", () => {
     await settle();
     expect(scheduleNotificationAsync).toHaveBeenCalledTimes(2);
     expect(sound.play.mock.calls).toEqual([["siren"]]);
+  });
+
+  it("keeps the card of a long message short", async () => {
+    say({ body: "Land\n".repeat(400), urgent: true });
+    await settle();
+    expect(store.getState().alerts.raised[0].title).toMatch(/^Land.{156}…$/);
   });
 
   it("forgets everything with the account", async () => {
