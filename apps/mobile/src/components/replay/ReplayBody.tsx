@@ -44,7 +44,8 @@ export function ReplayBody({ flight, replay, markSegment }: Props) {
       <PlayControls player={player} />
     </View>
   );
-  const portraitStageDp = view === "cockpit" ? height - TIMELINE_DP : height * 0.44;
+  const portraitStageDp =
+    view === "cockpit" ? height - TIMELINE_DP : Math.min(height * 0.44, TALL_DP);
 
   return (
     <View className="flex-1 flex-row" onLayout={onLayout}>

@@ -20,7 +20,7 @@ import { MapView } from "@/components/map/MapView";
 import type { MapCamera, MapPress, MapRegion } from "@/components/map/mapTypes";
 import { replayIds } from "@/testIds/replay";
 import { useColors } from "@/theme/theme";
-import { markLayers, markShapes, trackLayers, trackShapes } from "./mapShapes";
+import { markLayers, markShapes, trackLayers, trackShapes, underLayers } from "./mapShapes";
 import { PilotDot, StageButton } from "./StageParts";
 import { type Player, useCursorFix, usePlayback } from "./usePlayer";
 
@@ -99,6 +99,7 @@ export function TrackMap({ player, score, colorOf }: Props) {
         onRegionChange={noteRegion}
         testID={replayIds.map}
       >
+        <GeoLayer id="replay-under" level="areas" data={marks} layers={underLayers(colors)} />
         <GeoLayer id="replay-track" data={shapes} layers={trackLayers(colors)} />
         <GeoLayer id="replay-marks" level="points" data={marks} layers={markLayers(colors)} />
         <Pilot player={player} />

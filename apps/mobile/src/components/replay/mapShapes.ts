@@ -94,10 +94,16 @@ export function trackLayers(colors: Colors): MapLayer[] {
   ];
 }
 
+/** Under the track, which a long flight's thermals would otherwise hide. */
+export function underLayers(colors: Colors): MapLayer[] {
+  return [
+    disc("thermal", 7, colors.accentSoft, colors.accentInk),
+    line("route", { "line-color": ROUTE_COLOR, "line-width": 1.5 }),
+  ];
+}
+
 export function markLayers(colors: Colors): MapLayer[] {
   return [
-    line("route", { "line-color": ROUTE_COLOR, "line-width": 1.5 }),
-    disc("thermal", 5.5, "transparent", colors.ink),
     disc("turnpoint", 3.5, ROUTE_COLOR, colors.outline),
     disc("launch", 6, colors.good, colors.surface),
     disc("landing", 6, colors.ink, colors.surface),
