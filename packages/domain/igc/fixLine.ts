@@ -22,20 +22,38 @@ const WEST = 87;
 const VALID = 65;
 const VOID = 86;
 
-/** The number written in `bytes[from..to)`, or -1 if any of them is no digit. */
+/** Each byte's value as a digit. Any other byte makes every number that holds it negative. */
+const DIGIT = Int32Array.from({ length: 256 }, (_, byte) =>
+  byte >= ZERO && byte <= ZERO + 9 ? byte - ZERO : -1000,
+);
+
+function twoDigits(bytes: Uint8Array, at: number): number {
+  return (DIGIT[bytes[at] ?? 0] ?? 0) * 10 + (DIGIT[bytes[at + 1] ?? 0] ?? 0);
+}
+
+function threeDigits(bytes: Uint8Array, at: number): number {
+  return twoDigits(bytes, at) * 10 + (DIGIT[bytes[at + 2] ?? 0] ?? 0);
+}
+
+/** Negative if any of them is no digit. */
+function fiveDigits(bytes: Uint8Array, at: number): number {
+  const low = threeDigits(bytes, at + 2);
+  return low < 0 ? low : twoDigits(bytes, at) * 1000 + low;
+}
+
 function digits(bytes: Uint8Array, from: number, to: number): number {
   let value = 0;
   for (let at = from; at < to; at++) {
-    const digit = (bytes[at] ?? 0) - ZERO;
-    if (digit < 0 || digit > 9) return -1;
+    const digit = DIGIT[bytes[at] ?? 0] ?? 0;
+    if (digit < 0) return -1;
     value = value * 10 + digit;
   }
   return value;
 }
 
-function altitude(bytes: Uint8Array, from: number): number | null {
-  const negative = bytes[from] === MINUS;
-  const metres = digits(bytes, negative ? from + 1 : from, from + 5);
+function altitude(bytes: Uint8Array, at: number): number | null {
+  const negative = bytes[at] === MINUS;
+  const metres = negative ? digits(bytes, at + 1, at + 5) : fiveDigits(bytes, at);
   if (metres < 0) return null;
   return negative ? 0 - metres : metres;
 }
@@ -60,14 +78,13 @@ export function readFixLine(
   end: number,
   extensions: Extensions,
 ): DraftFix | null {
-  if (end - start < FIX_LINE_LENGTH) return null;
-  const hours = digits(bytes, start + 1, start + 3);
-  const minutes = digits(bytes, start + 3, start + 5);
-  const seconds = digits(bytes, start + 5, start + 7);
-  const latDeg = digits(bytes, start + 7, start + 9);
-  const latMilliMin = digits(bytes, start + 9, start + 14);
-  const lonDeg = digits(bytes, start + 15, start + 18);
-  const lonMilliMin = digits(bytes, start + 18, start + 23);
+  const hours = twoDigits(bytes, start + 1);
+  const minutes = twoDigits(bytes, start + 3);
+  const seconds = twoDigits(bytes, start + 5);
+  const latDeg = twoDigits(bytes, start + 7);
+  const latMilliMin = fiveDigits(bytes, start + 9);
+  const lonDeg = threeDigits(bytes, start + 15);
+  const lonMilliMin = fiveDigits(bytes, start + 18);
   if ((hours | minutes | seconds | latDeg | latMilliMin | lonDeg | lonMilliMin) < 0) return null;
   // Recorders that round late write 60.000 minutes, which still names one place.
   if (hours > 23 || minutes > 59 || seconds > 59 || latMilliMin > 60_000 || lonMilliMin > 60_000) {

@@ -3,7 +3,13 @@ import { loadGeoid } from "../geo/geoid";
 import type { Fix } from "../track/fix";
 import type { RecordingKind } from "../track/recordingKind";
 import { dateFixes } from "./fixDates";
-import { type DraftFix, type Extensions, readExtensions, readFixLine } from "./fixLine";
+import {
+  type DraftFix,
+  type Extensions,
+  FIX_LINE_LENGTH,
+  readExtensions,
+  readFixLine,
+} from "./fixLine";
 import { blankHeaders, type IgcHeaders, readHeaderLine, readOwnNote } from "./headers";
 import { clearMissingAltitudes } from "./zeroAltitudes";
 
@@ -48,6 +54,12 @@ function lineText(bytes: Uint8Array, start: number, end: number): string {
   return text.includes("\uFFFD") ? String.fromCharCode(...line) : text;
 }
 
+function lineEnd(bytes: Uint8Array, from: number): number {
+  let at = from;
+  while (at < bytes.length && bytes[at] !== CARRIAGE_RETURN && bytes[at] !== LINE_FEED) at++;
+  return at;
+}
+
 function readLines(bytes: Uint8Array): [IgcHeaders, DraftFix[], skippedLines: number] {
   const headers = blankHeaders();
   const fixes: DraftFix[] = [];
@@ -61,13 +73,21 @@ function readLines(bytes: Uint8Array): [IgcHeaders, DraftFix[], skippedLines: nu
     end = start;
     // Blank lines, indentation and a byte-order mark come before the record's letter.
     if (record <= SPACE || record > 127) continue;
-    while (end < length && bytes[end] !== CARRIAGE_RETURN && bytes[end] !== LINE_FEED) end++;
 
     if (record === FIX_RECORD) {
+      // A well-formed line has no line break among its fixed fields.
+      end = lineEnd(bytes, start + FIX_LINE_LENGTH);
       const fix = readFixLine(bytes, start, end, extensions);
-      if (!fix) skippedLines++;
-      // A receiver without a position writes zeros and V.
-      else if (fix.lat !== 0 || fix.lon !== 0 || fix.gnssAlt !== null) fixes.push(fix);
+      if (fix) {
+        // A receiver without a position writes zeros and V.
+        if (fix.lat !== 0 || fix.lon !== 0 || fix.gnssAlt !== null) fixes.push(fix);
+        continue;
+      }
+    }
+
+    end = lineEnd(bytes, start);
+    if (record === FIX_RECORD) {
+      skippedLines++;
     } else if (record === SIGNATURE_RECORD) {
       headers.signed = true;
     } else if (record === HEADER_RECORD && textLines++ < MOST_TEXT_LINES) {
@@ -101,8 +121,7 @@ export async function readIgc(bytes: Uint8Array): Promise<IgcFile> {
   if (date === null) refuse("noDate", "The IGC file has no valid date (HFDTE line).");
 
   dateFixes(fixes, Date.parse(date));
-  clearMissingAltitudes(fixes, "baroAlt");
-  clearMissingAltitudes(fixes, "gnssAlt");
+  clearMissingAltitudes(fixes);
   if (headers.ellipsoidHeights) await convertToGeoid(fixes);
   return { date, pilot, glider, site, kind, practice, signed, fixes, skippedLines };
 }

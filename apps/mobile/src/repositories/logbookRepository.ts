@@ -12,27 +12,24 @@ import { FLIGHTS } from "./flightRepository";
 /** Announced for figures and scores, which concern fewer screens than FLIGHTS does. */
 export const LOGBOOK = "logbook";
 
-type Flag = "recording" | "practice" | "signed";
-type EntryRow = Omit<LogbookEntry, Flag | "figures" | "score"> &
-  Record<Flag, number> & { figures: string | null; distanceKm: number | null; points: number };
-
 const JOINED = "flights JOIN logbook ON flight_id = id";
 const ENDED = "state IN ('ended', 'uploaded')";
-const ENTRIES = `
-  SELECT id, kind, started_at AS startedAt, title, glider, notes, site, signed, figures,
-    state = 'recording' AS recording, practice OR origin = 'practice' AS practice,
-    score ->> 'distanceKm' AS distanceKm, score ->> 'points' AS points
-  FROM ${JOINED} WHERE state != 'armed'`;
+const flag = (condition: string) => `json(iif(${condition}, 'true', 'false'))`;
+const ENTRY = `json_object(
+  'id', id, 'kind', kind, 'startedAt', started_at, 'title', title, 'glider', glider,
+  'notes', notes, 'site', site, 'figures', json(figures), 'signed', ${flag("signed")},
+  'recording', ${flag("state = 'recording'")},
+  'practice', ${flag("practice OR origin = 'practice'")},
+  'score', json(iif(score != 'null',
+    json_object('distanceM', (score ->> 'distanceKm') * 1000, 'points', score ->> 'points'), NULL)))`;
 
-function entryOf({ distanceKm, points, ...row }: EntryRow): LogbookEntry {
-  return {
-    ...row,
-    recording: row.recording === 1,
-    practice: row.practice === 1,
-    signed: row.signed === 1,
-    figures: row.figures === null ? null : JSON.parse(row.figures),
-    score: distanceKm === null ? null : { distanceM: distanceKm * 1000, points },
-  };
+/** Entries cross from SQLite as one JSON text, which is quicker than a row at a time. */
+async function entries(where: string, params: string[] = []): Promise<LogbookEntry[]> {
+  const row = await database.first<{ json: string }>(
+    `SELECT json_group_array(${ENTRY}) AS json FROM ${JOINED} WHERE state != 'armed' AND ${where}`,
+    params,
+  );
+  return JSON.parse(row?.json ?? "[]");
 }
 
 async function ids(where: string): Promise<FlightId[]> {
@@ -42,13 +39,9 @@ async function ids(where: string): Promise<FlightId[]> {
 
 export const logbookRepository = {
   /** Newest first. */
-  list: async () =>
-    (await database.all<EntryRow>(`${ENTRIES} ORDER BY started_at DESC`)).map(entryOf),
+  list: async () => (await entries("true")).sort((a, b) => b.startedAt - a.startedAt),
 
-  async find(id: FlightId): Promise<LogbookEntry | null> {
-    const row = await database.first<EntryRow>(`${ENTRIES} AND id = ?`, [id]);
-    return row && entryOf(row);
-  },
+  find: async (id: FlightId) => (await entries("id = ?", [id]))[0] ?? null,
 
   endedIds: () => ids(ENDED),
   unscoredIds: () => ids(`${ENDED} AND summary IS NOT NULL AND score IS NULL`),
