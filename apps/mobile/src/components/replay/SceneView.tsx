@@ -135,7 +135,7 @@ export function SceneView({
       <Text variant="caption" className="absolute bottom-2 left-3 text-xs">
         {t("stretch", { factor: scene.stretch })}
       </Text>
-      <View className="absolute right-2 bottom-16 gap-1.5">
+      <View className="absolute right-2 bottom-[70px] gap-1.5">
         <StageButton
           icon={Plus}
           label={t("control.zoomIn")}

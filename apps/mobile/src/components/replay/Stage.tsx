@@ -83,7 +83,7 @@ export function Stage({ flight, player, score, view, onView }: Props) {
             role="button"
             onPress={next}
             testID={replayIds.colouring}
-            className="absolute right-2 bottom-2 min-h-11 justify-center gap-1 rounded-xl border border-line bg-surface px-2 active:opacity-60"
+            className="absolute right-2 bottom-5 min-h-11 justify-center gap-1 rounded-xl border border-line bg-surface px-2 active:opacity-60"
           >
             <Text className="font-medium text-xs">{`${t(`colouring.${by}`)}  ${range}`}</Text>
             <View className="h-1.5 flex-row overflow-hidden rounded-full">

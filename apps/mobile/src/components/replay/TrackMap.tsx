@@ -104,7 +104,7 @@ export function TrackMap({ player, score, colorOf }: Props) {
         <GeoLayer id="replay-marks" level="points" data={marks} layers={markLayers(colors)} />
         <Pilot player={player} />
       </MapView>
-      <View className="absolute right-2 bottom-16 gap-1.5">
+      <View className="absolute right-2 bottom-[70px] gap-1.5">
         <StageButton
           icon={LocateFixed}
           label={t("control.follow")}

@@ -86,6 +86,9 @@ function disc(kind: string, radius: number, fill: string, stroke: string): MapLa
 
 export function trackLayers(colors: Colors): MapLayer[] {
   return [
+    ...["ground", "walk"].map((kind) =>
+      line(kind, { "line-color": colors.surface, "line-width": 5, "line-opacity": 0.7 }),
+    ),
     line("gap", { "line-color": colors.muted, "line-width": 1, "line-dasharray": [4, 5] }),
     line("ground", { "line-color": colors.muted, "line-width": 2, "line-opacity": 0.6 }),
     line("walk", { "line-color": colors.good, "line-width": 3.5, "line-dasharray": [0.1, 1.8] }),
