@@ -26,7 +26,10 @@ function clearZeros(
 }
 
 export function clearMissingAltitudes(fixes: DraftFix[]): void {
-  if (fixes.some((fix) => fix.baroAlt === 0)) {
+  // Two files in five have no barometer at all.
+  if (fixes.every((fix) => fix.baroAlt === 0)) {
+    for (const fix of fixes) fix.baroAlt = null;
+  } else if (fixes.some((fix) => fix.baroAlt === 0)) {
     clearZeros(
       fixes,
       (fix) => fix?.baroAlt,
