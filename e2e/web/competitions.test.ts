@@ -80,6 +80,8 @@ test("check 11: an urgent message sounds the siren and shows a card in the pilot
   }
   expect(await sirens(pilot)).toHaveLength(2);
   await expect(shown(director, "alert.card")).toHaveCount(0);
+  await press(pilot, "cockpit.menu", "competition.messenger");
+  await expect(shown(pilot, "messenger.message")).toHaveCount(2);
   await context.close();
 });
 
