@@ -8,7 +8,7 @@ sources = $(shell find $(1) -name node_modules -prune -o -name vendor -prune -o 
 INSTALLED := node_modules/.modules.yaml
 MOBILE := cd apps/mobile &&
 
-.PHONY: start build install test lint unit native browser e2e package bench
+.PHONY: start build install test lint unit native browser e2e package bench fixtures
 
 start: build
 	node dist/glider.mjs serve
@@ -42,6 +42,10 @@ e2e: build browser
 
 package: build
 	tsx scripts/tryPackage.ts
+
+# Run once for each release.
+fixtures: build browser
+	scripts/withPostgres.sh tsx e2e/makeFixtures.ts
 
 bench: build browser
 	scripts/withPostgres.sh tsx bench/run.ts $(SUITES)

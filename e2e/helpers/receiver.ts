@@ -45,9 +45,9 @@ export async function sendFixes(page: Page, fixes: readonly ReceiverFix[]): Prom
           altitudeAccuracy: altitude === null ? null : 5,
           speed,
           heading,
-          toJSON: () => {},
+          toJSON() {},
         },
-        toJSON: () => {},
+        toJSON() {},
       };
       for (const onPosition of locationWatches.values()) onPosition(position);
     }

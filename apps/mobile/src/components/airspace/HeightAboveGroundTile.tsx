@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "@/hooks/useFormat";
 import { hasFreshFix, useReading } from "@/instruments/useReading";
 import { TileFrame } from "../cockpit/tile/TileFrame";
+import { TileMessage } from "../cockpit/tile/TileMessage";
 import { TileValue } from "../cockpit/tile/TileValue";
 import { useTile } from "../cockpit/tile/useTile";
 
@@ -24,14 +25,14 @@ export function HeightAboveGroundTile() {
       rough: heightM !== null && pilot?.seaAltM === null,
     };
   });
-  const note = shown.noGround
-    ? t("airspace:noTerrain")
-    : shown.rough
-      ? t("airspace:approximate")
-      : undefined;
+  const note = shown.rough ? t("airspace:approximate") : undefined;
   return (
     <TileFrame label={t("tile.heightAboveGround.name")} footer={note}>
-      <TileValue value={shown.value} unit={shown.unit} />
+      {shown.noGround ? (
+        <TileMessage text={t("airspace:noTerrain")} />
+      ) : (
+        <TileValue value={shown.value} unit={shown.unit} />
+      )}
     </TileFrame>
   );
 }
