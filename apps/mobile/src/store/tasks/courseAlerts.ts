@@ -1,4 +1,5 @@
 import type { Progress } from "@packages/domain/course/progress";
+import type { Safety } from "@packages/domain/course/safety";
 import { planOf } from "@packages/domain/task/taskPlan";
 import type { TrackerEvent } from "@packages/domain/tracker/tracker";
 import { i18n } from "@packages/i18n/i18n";
@@ -7,7 +8,12 @@ import { put, takeEvery } from "typed-redux-saga";
 
 import { sound } from "@/platform/sound";
 import { type Alert, alertDismissed, alertRaised, noticeShown } from "../alerts/alertsSlice";
-import { inputGiven, recordingClosed, sampleTracked } from "../recording/recordingSlice";
+import {
+  inputGiven,
+  recordingClosed,
+  recordingOpened,
+  sampleTracked,
+} from "../recording/recordingSlice";
 
 export const COURSE_ALERTS = {
   board: "course.board",
@@ -44,6 +50,11 @@ export const questions = {
     offer: { label: t("session:keepGoing"), action: inputGiven({ kind: "promptAnswer" }) },
   }),
 };
+
+function safetyQuestion(safety: Safety | null): Alert | null {
+  if (safety?.alerted) return questions.noMovement();
+  return safety?.checkInDue ? questions.checkInDue() : null;
+}
 
 function reachedText({ task }: Progress, index: number): string {
   const { start, ess } = planOf(task);
@@ -121,6 +132,11 @@ export function* announceCourse() {
     if (events.some(({ type }) => type === "turnpointReached" || type === "touch")) {
       sound.play("chime").catch(() => {});
     }
+  });
+  // A kill of the app must not silence an unanswered alarm.
+  yield* takeEvery(recordingOpened, function* ({ payload: { tracker } }) {
+    const question = safetyQuestion(tracker.course.safety);
+    if (question) yield* put(alertRaised(question));
   });
   yield* takeEvery(recordingClosed, function* () {
     for (const id of Object.values(COURSE_ALERTS)) yield* put(alertDismissed(id));

@@ -1,4 +1,6 @@
 import { carriedOver } from "@packages/domain/course/attempts";
+import type { Task } from "@packages/domain/task/task";
+import type { Flight } from "@packages/domain/track/flight";
 import { call, put, select, takeEvery, takeLatest } from "typed-redux-saga";
 
 import { taskRepository } from "@/repositories/taskRepository";
@@ -20,14 +22,24 @@ function* givePolar() {
   yield* put(inputGiven({ kind: "polar", polar: yield* select(selectPolar) }));
 }
 
+/** A pilot who picks another task by mistake, and comes back, keeps what was achieved. */
+async function achievedEarlier(task: Task, flight: Flight) {
+  const course = await taskRepository.courseToResume(task, Date.now());
+  const inThisFlight =
+    flight.origin === "recorded" && (course?.reachedT.at(-1) ?? 0) >= flight.startedAt;
+  return inThisFlight || flight.kind === "hikefly" ? course : undefined;
+}
+
 function* giveTask() {
   const task = yield* call(taskRepository.find, yield* select(activeTaskPreference.select));
   const { flight, tracker } = yield* select(selectRecording);
   const { progress } = tracker.course;
   if (!flight || flight.kind === "session" || (!task && !progress)) return;
   const resumed =
-    task && progress ? carriedOver(progress.attempts[0], progress.task, task) : undefined;
-  yield* put(inputGiven({ kind: "task", task, resumed }));
+    task && progress?.task.id === task.id
+      ? carriedOver(progress.attempts[0], progress.task, task)
+      : task && tracker.fix && (yield* call(achievedEarlier, task, flight));
+  yield* put(inputGiven({ kind: "task", task, resumed: resumed ?? undefined }));
   yield* call(givePolar);
 }
 
