@@ -1,6 +1,7 @@
 import type { UserId } from "@packages/domain/live/ids";
 import type { Visibility } from "@packages/domain/live/visibility";
 import type { FlightId } from "@packages/domain/track/ids";
+import type { ServerFlight } from "@packages/types/flight";
 
 import { announceChange } from "@/db/changes";
 import { database } from "@/db/database";
@@ -81,15 +82,27 @@ export const uploadRepository = {
       [serverId, privacy, guide, flightId],
     ),
 
+  markTitleSent: (id: FlightId, title: string) =>
+    change("UPDATE uploads SET sent_title = ? WHERE flight_id = ?", [title, id]),
+
+  renamed: (userId: UserId) =>
+    database.all<{ flightId: FlightId; serverId: FlightId; title: string }>(
+      `SELECT flight_id AS flightId, server_id AS serverId, title
+       FROM uploads JOIN flights ON flights.id = flight_id
+       WHERE user_id = ? AND uploads.state = 'uploaded' AND title IS NOT sent_title`,
+      [userId],
+    ),
+
   markRefused: (id: FlightId) =>
     change("UPDATE uploads SET state = 'refused' WHERE flight_id = ?", [id]),
 
-  markDownloaded: ({ id, privacy, guide }: UploadChoice & { id: FlightId }, userId: UserId) =>
-    change("INSERT OR REPLACE INTO uploads VALUES (?1, ?2, 'uploaded', ?3, ?4, ?1)", [
+  markDownloaded: ({ id, privacy, guide, title }: ServerFlight, userId: UserId) =>
+    change("INSERT OR REPLACE INTO uploads VALUES (?1, ?2, 'uploaded', ?3, ?4, ?1, ?5)", [
       id,
       userId,
       privacy,
       Number(guide),
+      title,
     ]),
 
   /** Whether this phone has the server's flight. */

@@ -41,7 +41,9 @@ CREATE TABLE uploads (
   state TEXT NOT NULL,
   privacy TEXT NOT NULL DEFAULT 'private',
   guide INTEGER NOT NULL DEFAULT 0,
-  server_id TEXT
+  server_id TEXT,
+  -- The flight's title when the server last heard of it.
+  sent_title TEXT
 );
 
 -- Not foreign keys: these rows can be written before the flight's own.

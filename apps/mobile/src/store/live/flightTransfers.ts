@@ -1,6 +1,6 @@
 import { InputError } from "@packages/domain/errors/inputError";
 import { MINUTE_MS } from "@packages/domain/time/durations";
-import type { FlightId } from "@packages/domain/track/ids";
+import type { Flight } from "@packages/domain/track/flight";
 import { pilotInputSchema } from "@packages/domain/tracker/samples";
 import { type ServerFlight, serverFlightSchema, type Upload } from "@packages/types/flight";
 import { fromUint8Array } from "js-base64";
@@ -20,12 +20,13 @@ const transfer = (credentials: Credentials) => ({
   timeout: 3 * MINUTE_MS,
 });
 
-async function send(upload: StoredUpload, credentials: Credentials): Promise<FlightId> {
-  const flight = await flightRepository.find(upload.flightId);
+const titleLine = (title: string) => title.replace(/\s+/g, " ").slice(0, 120);
+
+async function send(upload: StoredUpload, flight: Flight | null, credentials: Credentials) {
   if (!flight || flight.origin === "practice")
     throw new InputError("notUploadable", upload.flightId);
   const options = { ...transfer(credentials), ...ONE_TRY };
-  const title = flight.title.replace(/\s+/g, " ").slice(0, 120);
+  const title = titleLine(flight.title);
   const sharing = { title, privacy: upload.privacy, guide: upload.guide === 1 };
 
   if (upload.serverId) {
@@ -60,7 +61,9 @@ export async function sendUploads(credentials: Credentials): Promise<number> {
     const upload = await uploadRepository.find(flightId);
     if (upload?.state !== "waiting") continue;
     try {
-      await uploadRepository.markUploaded(upload, await send(upload, credentials));
+      const flight = await flightRepository.find(flightId);
+      await uploadRepository.markUploaded(upload, await send(upload, flight, credentials));
+      await uploadRepository.markTitleSent(flightId, flight?.title ?? "");
       await flightRepository.markUploaded(flightId);
     } catch (error) {
       if (error instanceof InputError || isFinalRefusal(statusOf(error))) {
@@ -73,6 +76,17 @@ export async function sendUploads(credentials: Credentials): Promise<number> {
   }
   if (serverFault) throw serverFault;
   return refusals;
+}
+
+/** The title alone, since another phone may have changed the privacy. */
+export async function sendTitles(credentials: Credentials): Promise<void> {
+  const options = { ...actingAs(credentials), ...ONE_TRY };
+  for (const { flightId, serverId, title } of await uploadRepository.renamed(credentials.userId)) {
+    await api.patch(`/flights/${serverId}`, { title: titleLine(title) }, options).catch((error) => {
+      if (statusOf(error) !== 404 && !isFinalRefusal(statusOf(error))) throw error;
+    });
+    await uploadRepository.markTitleSent(flightId, title);
+  }
 }
 
 export async function removeUpload({ flightId, serverId }: StoredUpload): Promise<void> {

@@ -9,6 +9,7 @@ import {
   keepSendingPositions,
   keepUploading,
   watchForChances,
+  watchForRenames,
 } from "./sendSagas";
 
 export const liveReducers = { live: liveSlice.reducer };
@@ -23,5 +24,6 @@ export const liveSagas = [
   keepUploading,
   keepProfile,
   watchForChances,
+  watchForRenames,
   showOnLockScreen,
 ];

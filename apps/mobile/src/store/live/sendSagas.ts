@@ -6,8 +6,10 @@ import { buffers, eventChannel } from "redux-saga";
 import { actionChannel, call, delay, put, race, select, take, takeEvery } from "typed-redux-saga";
 
 import { type Credentials, credentialKeeper } from "@/api/credentials";
+import { changeChannel } from "@/db/changeChannel";
 import { mediaFiles } from "@/platform/mediaFiles";
 import { watchVisibility } from "@/platform/visibility";
+import { FLIGHTS } from "@/repositories/flightRepository";
 import { uploadRepository } from "@/repositories/uploadRepository";
 import { noticeShown } from "../alerts/alertsSlice";
 import { languagePreference, unitsPreference } from "../preferences/appPreferences";
@@ -17,7 +19,7 @@ import { flightBegan, recordingOpened, recoveryEnded } from "../recording/record
 import { accountPreference, selectAccount } from "./account";
 import { syncProfile } from "./accountSagas";
 import { liveFeed, SEND_EVERY_MS } from "./feedSagas";
-import { sendUploads } from "./flightTransfers";
+import { sendTitles, sendUploads } from "./flightTransfers";
 import {
   chanceToSend,
   feedChanged,
@@ -104,8 +106,15 @@ export function* keepUploading() {
     whenSignedIn(function* (credentials) {
       const refusals = yield* call(sendUploads, credentials);
       if (refusals > 0) yield* put(noticeShown({ text: i18n.t("live:upload.state.refused") }));
+      yield* call(sendTitles, credentials);
     }),
   );
+}
+
+export function* watchForRenames() {
+  yield* takeEvery(changeChannel(FLIGHTS), function* () {
+    yield* put(uploadRequested());
+  });
 }
 
 export function* keepProfile() {
