@@ -1,5 +1,6 @@
 import { scriptedTrack } from "@packages/domain/testing/scriptedTrack";
 
+import { signInAsNew } from "../helpers/account";
 import { openApp, pickFiles, press } from "../helpers/app";
 import { installReceiver, isReceiverOn, sendFixes } from "../helpers/receiver";
 import { expect, test } from "../setup/fixtures";
@@ -38,7 +39,7 @@ test("check 6: a 25 s contact is a touch, and 2 h on the ground end the session"
   expect(await isReceiverOn(page)).toBe(false);
 });
 
-test("check 12: a sign turnpoint counts once its board is confirmed", async ({ page }) => {
+async function chooseTwoBoards(page) {
   const boards =
     "name,code,lat,lon,elev\nHut,H7,4630.540N,00800.000E,1500m\nPass,P2,4632.000N,00800.000E,900m";
   await press(page, "tab.tasks", "tasks.create", "form.type.hikefly");
@@ -46,15 +47,19 @@ test("check 12: a sign turnpoint counts once its board is confirmed", async ({ p
   await pickFiles(page, "import.file", file("boards.cup", boards));
   await expect(page.getByTestId("form.turnpoints.1.name")).toHaveValue("Pass");
   await press(page, "task.save", "tasks.row", "task.fly");
+}
 
-  async function startDay() {
-    await press(page, "fly.hikefly");
-    await expect(page.getByTestId("hike.start")).toBeDisabled();
-    const checks = ["gear", "weather", "battery", "kit", "contact"];
-    await press(page, ...checks.map((name) => `hike.check.${name}`), "hike.start");
-    await press(page, "cockpit.menu", "menu.race");
-  }
-  await startDay();
+async function startDay(page) {
+  await press(page, "fly.hikefly");
+  await expect(page.getByTestId("hike.start")).toBeDisabled();
+  const checks = ["gear", "weather", "battery", "kit", "contact"];
+  await press(page, ...checks.map((name) => `hike.check.${name}`), "hike.start");
+  await press(page, "cockpit.menu", "menu.race");
+}
+
+test("check 12: a sign turnpoint counts once its board is confirmed", async ({ page }) => {
+  await chooseTwoBoards(page);
+  await startDay(page);
   const hut = page.getByTestId("race.turnpoint").first();
   await expect(page.getByTestId("race.confirm")).toBeDisabled();
   await sendFixes(page, track([stand(3), fly(100), stand(40)]));
@@ -63,11 +68,44 @@ test("check 12: a sign turnpoint counts once its board is confirmed", async ({ p
   await expect(hut).toContainText("Achieved");
 
   await press(page, "page.back", "cockpit.menu", "menu.end", "upload.skip", "tab.fly");
-  await startDay();
+  await startDay(page);
   await expect(hut).toContainText("Achieved");
 });
 
-test("a race shows its next turnpoint and the final glide", async ({ page }) => {
+test("a hike's alarm sounds again when its recording is reopened, and its boards are uploaded", async ({
+  page,
+}) => {
+  const { call } = await signInAsNew(page);
+  await chooseTwoBoards(page);
+  await startDay(page);
+  const fixes = track([stand(3), fly(100), stand(1400)]);
+  await sendFixes(page, fixes.slice(0, 144));
+  await press(page, "race.confirm", "page.back");
+  await sendFixes(
+    page,
+    fixes.slice(144).filter((_, at) => at % 10 === 0),
+  );
+  await expect(page.getByTestId("alert.card")).toContainText("Are you OK?");
+
+  await press(page, "cockpit.menu", "menu.end");
+  await expect(page.getByTestId("alert.card")).toHaveCount(0);
+  await press(page, "upload.resume");
+  await expect(page.getByTestId("alert.card")).toContainText("Are you OK?");
+  await press(page, "alert.offer", "cockpit.menu", "menu.end", "upload.submit");
+  const uploads = async () => (await call("GET", "/flights")).json;
+  await expect.poll(uploads).toHaveLength(1);
+  const [{ id, taskId }] = await uploads();
+  expect((await call("GET", `/flights/${id}/inputs`)).json).toMatchObject([
+    { kind: "task", task: { id: taskId, name: "Two boards" } },
+    { kind: "polar" },
+    { kind: "board", index: 0 },
+    { kind: "checkIn" },
+  ]);
+});
+
+test("a race shows its way to goal, and keeps its start through a change of task", async ({
+  page,
+}) => {
   const point = (name, lat, radius, type) => ({
     type,
     radius,
@@ -82,12 +120,22 @@ test("a race shows its next turnpoint and the final glide", async ({ page }) => 
   await press(page, "tab.tasks", "tasks.import");
   await pickFiles(page, "import.file", file("north.xctsk", task));
   await press(page, "task.save", "tasks.row", "task.fly", "fly.flight");
-  const fixes = track([stand(3), fly(200)]);
+  const fixes = track([stand(3), fly(540)]);
   await sendFixes(page, fixes.slice(0, 21));
   await press(page, "cockpit.pageName", "cockpit.pageName");
   await expect(page.getByTestId("tile.distanceToNext")).toContainText("Gate");
   await expect(page.getByTestId("finalGlide.banner")).toHaveCount(0);
-  await sendFixes(page, fixes.slice(21));
+  await sendFixes(page, fixes.slice(21, 204));
   await expect(page.getByTestId("finalGlide.banner")).toContainText(/\+105.*GNSS · No wind/);
   await expect(page.getByTestId("tile.startCountdown")).toContainText("Race time");
+
+  await press(page, "cockpit.menu", "menu.home", "task.active", "task.none", "fly.backToCockpit");
+  await expect(page.getByTestId("tile.distanceToNext")).toContainText("No task");
+  await press(page, "cockpit.menu", "menu.home", "task.active", "task.choice", "fly.backToCockpit");
+  await expect(page.getByTestId("tile.distanceToNext")).toContainText("Field");
+  await sendFixes(
+    page,
+    fixes.slice(204).filter((_, at) => at % 5 === 0),
+  );
+  await expect(page.getByTestId("tile.distanceToNext")).toContainText("Goal reached");
 });

@@ -156,3 +156,22 @@ test("a follower sees the track and a photo; a 401 signs the pilot out and recor
   await expect(page.getByTestId("live.status")).toHaveText("Live off");
   await expect(page.getByTestId("cockpit.recording")).toBeVisible();
 });
+
+test("points after a landing are held until Continue, and Resume carries on the track", async ({
+  page,
+}) => {
+  const { points } = await armLive(page, "private");
+  const legs = [{ sec: 60, kmh: 35, climbMs: -1 }, { sec: 120 }, { sec: 40, kmh: 35, climbMs: 1 }];
+  const fixes = scriptedTrack(legs, { startT: Date.now() - 220_000 });
+  const sent = async () => (await points()).length;
+  await sendFixes(page, fixes.slice(0, 170));
+  await expect(page.getByTestId("live.status")).toHaveText("Live held");
+  await expect.poll(sent).toBeGreaterThanOrEqual(60 - TAKEOFF);
+  expect(await sent()).toBeLessThan(120);
+
+  await press(page, "live.status", "live.continue", "sheet.close");
+  await expect.poll(sent).toBe(170 - TAKEOFF);
+  await press(page, "cockpit.menu", "menu.end", "upload.resume");
+  await sendFixes(page, fixes.slice(170));
+  await expect.poll(sent).toBeGreaterThan(170);
+});
