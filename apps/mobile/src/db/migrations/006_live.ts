@@ -41,9 +41,7 @@ CREATE TABLE uploads (
   state TEXT NOT NULL,
   privacy TEXT NOT NULL DEFAULT 'private',
   guide INTEGER NOT NULL DEFAULT 0,
-  server_id TEXT,
-  -- The flight's title when the server last heard of it.
-  sent_title TEXT
+  server_id TEXT
 );
 
 -- Not foreign keys: these rows can be written before the flight's own.

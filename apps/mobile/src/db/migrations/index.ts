@@ -7,6 +7,7 @@ import { liveTables } from "./006_live";
 import { mapsTables } from "./007_maps";
 import { tasksTables } from "./008_tasks";
 import { competitionsTables } from "./009_competitions";
+import { sentTitleColumn } from "./010_sentTitle";
 
 /** In order. A released migration never changes: add another. */
 export const MIGRATIONS: readonly string[] = [
@@ -19,4 +20,5 @@ export const MIGRATIONS: readonly string[] = [
   mapsTables,
   tasksTables,
   competitionsTables,
+  sentTitleColumn,
 ];
