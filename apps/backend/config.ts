@@ -1,5 +1,5 @@
 import { InputError } from "@packages/domain/errors/inputError";
-import { z } from "zod";
+import * as z from "zod";
 
 import { accountEnv } from "./feature/account/accountEnv";
 import { mapEnv } from "./feature/map/mapEnv";

@@ -1,7 +1,7 @@
 import { userIdSchema } from "@packages/domain/live/ids";
 import { LIVE_MODES } from "@packages/domain/live/visibility";
 import { unitsSchema } from "@packages/domain/units/units";
-import { z } from "zod";
+import * as z from "zod";
 
 import { languageSchema } from "./language";
 import { lineSchema } from "./text";

@@ -3,7 +3,7 @@ import { joinCodeSchema } from "@packages/domain/competition/joinCode";
 import { userIdSchema } from "@packages/domain/live/ids";
 import { type ScoringRules, scoringRulesSchema } from "@packages/domain/scoring/rules";
 import { taskSchema } from "@packages/domain/task/task";
-import { z } from "zod";
+import * as z from "zod";
 
 import { lineSchema } from "./text";
 

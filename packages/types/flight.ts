@@ -5,7 +5,7 @@ import { RECORDING_KINDS } from "@packages/domain/track/recordingKind";
 import { pilotInputSchema } from "@packages/domain/tracker/samples";
 import { summarySchema } from "@packages/domain/tracker/summarySchema";
 import { xcScoreSchema } from "@packages/domain/xc/xcScore";
-import { z } from "zod";
+import * as z from "zod";
 
 import { lineSchema } from "./text";
 

@@ -1,6 +1,6 @@
 import { FLIGHT_CLASSES, LEAGUES } from "@packages/domain/guide/guide";
 import { taskSchema } from "@packages/domain/task/task";
-import { z } from "zod";
+import * as z from "zod";
 
 import { serverFlightSchema } from "./flight";
 

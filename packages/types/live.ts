@@ -1,6 +1,6 @@
 import { VISIBILITIES } from "@packages/domain/live/visibility";
 import { flightIdSchema } from "@packages/domain/track/ids";
-import { z } from "zod";
+import * as z from "zod";
 
 /** Over two days at a fix a second. */
 const MAX_SEQ = 200_000;

@@ -1,7 +1,7 @@
 import { hazardKindSchema } from "@packages/domain/hazards/hazardFile";
 import { hotspotSchema } from "@packages/domain/hotspot/hotspot";
 import { tileProviderSchema } from "@packages/domain/map/styles";
-import { z } from "zod";
+import * as z from "zod";
 
 export const mapSetupSchema = z.object({ provider: tileProviderSchema.nullable() });
 

@@ -1,7 +1,7 @@
 import { competitionIdSchema, draftIdSchema } from "@packages/domain/competition/ids";
 import { userIdSchema } from "@packages/domain/live/ids";
 import { taskIdSchema } from "@packages/domain/task/task";
-import { z } from "zod";
+import * as z from "zod";
 
 import { competitionSchema } from "./competition";
 import { lineSchema } from "./text";

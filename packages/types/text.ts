@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** One line that a user typed. PostgreSQL cannot store a NUL, and no line needs a control code. */
 export function lineSchema(maxLength: number) {

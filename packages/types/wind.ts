@@ -5,7 +5,7 @@ import {
   windReadingSchema,
   windStationSchema,
 } from "@packages/domain/wind/station";
-import { z } from "zod";
+import * as z from "zod";
 
 const BOX_FORMAT = "Give four numbers in degrees: west,south,east,north.";
 const DEGREES = String.raw`\s*[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?\s*`;

@@ -4,7 +4,7 @@ import { fileURLToPath } from "node:url";
 import { InputError } from "@packages/domain/errors/inputError";
 import { HTTPException } from "hono/http-exception";
 import workerpool from "workerpool";
-import { z } from "zod";
+import * as z from "zod";
 
 type Jobs = Record<string, (...args: never[]) => unknown>;
 

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 export const VARIO_SOUND_LIMITS = {
   climbMs: { min: 0, max: 1 },

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 export const competitionIdSchema = z.uuid().brand<"CompetitionId">();
 export type CompetitionId = z.infer<typeof competitionIdSchema>;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { MAX_TURNPOINTS, type Task } from "../task/task";
 import { planOf } from "../task/taskPlan";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { taskIdSchema, taskSchema } from "../task/task";
 import { DAY_MS, MINUTE_MS } from "../time/durations";

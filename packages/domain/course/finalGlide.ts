@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { gapM, type Point } from "../task/earth";
 import { touchesOf } from "../task/shortestRoute";

@@ -1,5 +1,5 @@
 import { strFromU8 } from "fflate";
-import { z } from "zod";
+import * as z from "zod";
 
 import { type Notice, readNotices } from "../airspace/readNotices";
 import { readOpenAir } from "../airspace/readOpenAir";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import type { Skipped } from "../airspace/zone";
 import type { LatLon } from "../geo/sphere";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { InputError } from "../errors/inputError";
 import { isOnGrid, overlap } from "./grid";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 export const userIdSchema = z.uuid().brand<"UserId">();
 export type UserId = z.infer<typeof userIdSchema>;

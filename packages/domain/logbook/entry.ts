@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import type { FlightId } from "../track/ids";
 import type { RecordingKind } from "../track/recordingKind";

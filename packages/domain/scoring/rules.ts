@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** What an organiser sets for a competition. */
 export const scoringRulesSchema = z

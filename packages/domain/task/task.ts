@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 export const MAX_TURNPOINTS = 60;
 const MAX_GATES = 48;

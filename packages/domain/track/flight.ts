@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { flightIdSchema } from "./ids";
 import { RECORDING_KINDS } from "./recordingKind";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { QNH_LIMITS_HPA, qnhForHeight } from "../altitude/atmosphere";
 import { SECOND_MS } from "../time/durations";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import type { PressureSample } from "../altitude/pressureSample";
 import { courseInputSchema } from "../course/course";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { SOURCE_STATUSES } from "../altitude/sourceRules";
 

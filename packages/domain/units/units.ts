@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** How many of each unit make one of the unit stored: m, m/s or hPa. */
 const PER_STORED_UNIT = {

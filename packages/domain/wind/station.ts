@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 export const COUNTRIES = ["CH", "AT", "ES", "SI"] as const;
 export type Country = (typeof COUNTRIES)[number];

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 const routePointSchema = z.object({ t: z.number(), lat: z.number(), lon: z.number() });
 export type RoutePoint = z.infer<typeof routePointSchema>;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 export const accountEnv = {
   TRUSTED_PROXIES: z.coerce.number().int().min(0).max(10).default(0),

@@ -7,7 +7,7 @@ import { joinSchema, newCompetitionSchema, type ResultList } from "@packages/typ
 import { afterSchema, draftSchema } from "@packages/types/messenger";
 import { Hono } from "hono";
 import { createMiddleware } from "hono/factory";
-import { z } from "zod";
+import * as z from "zod";
 
 import { type Auth, bearerToken } from "../../middleware/auth";
 import type { RateLimiter } from "../../middleware/rateLimit";

@@ -7,7 +7,7 @@ import {
   type ServerFrame,
 } from "@packages/types/messenger";
 import { HTTPException } from "hono/http-exception";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { Auth } from "../../middleware/auth";
 import type { RateLimiter } from "../../middleware/rateLimit";

@@ -4,7 +4,7 @@ import { HOUR_MS } from "@packages/domain/time/durations";
 import { leagueQuerySchema, pageQuerySchema, recordQuerySchema } from "@packages/types/guide";
 import { type Context, Hono } from "hono";
 import { HTTPException } from "hono/http-exception";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { Db } from "../../infra/database";
 import { type Auth, bearerToken } from "../../middleware/auth";

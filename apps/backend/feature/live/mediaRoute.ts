@@ -5,7 +5,7 @@ import { fileTypeFromBuffer } from "file-type";
 import { Hono } from "hono";
 import { HTTPException } from "hono/http-exception";
 import parseRange from "range-parser";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { Auth } from "../../middleware/auth";
 import type { RateLimiter } from "../../middleware/rateLimit";

@@ -1,5 +1,5 @@
 import { providerIdSchema } from "@packages/domain/wind/station";
-import { z } from "zod";
+import * as z from "zod";
 
 function feedNames(setting: string): string[] {
   const names = setting.toLowerCase().match(/[^,\s]+/g) ?? [];

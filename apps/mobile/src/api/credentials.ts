@@ -1,5 +1,5 @@
 import { userIdSchema } from "@packages/domain/live/ids";
-import { z } from "zod";
+import * as z from "zod";
 
 /** A token, with the only server that may be sent it and the account that it acts for. */
 export const credentialsSchema = z.object({

@@ -1,7 +1,7 @@
 import { type Attempt, attemptSchema, carriedOver } from "@packages/domain/course/attempts";
 import { type Task, taskSchema } from "@packages/domain/task/task";
 import dayjs from "dayjs";
-import { z } from "zod";
+import * as z from "zod";
 
 import { announceChange } from "@/db/changes";
 import { database } from "@/db/database";

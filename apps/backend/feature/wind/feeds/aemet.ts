@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@packages/domain/time/durations";
 import { decodeJwt } from "jose";
-import { z } from "zod";
+import * as z from "zod";
 
 import { refusal } from "../feedClient";
 import { FeedError } from "../feedError";

@@ -1,5 +1,5 @@
 import { XMLParser } from "fast-xml-parser";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { Feed } from "./feed";
 import { decimal, measured, metresPerSecondAsKmh, rowsOf, utcTime } from "./fields";

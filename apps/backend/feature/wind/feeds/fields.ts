@@ -2,7 +2,7 @@ import { toUnit } from "@packages/domain/units/units";
 import dayjs from "dayjs";
 import customParseFormat from "dayjs/plugin/customParseFormat.js";
 import utc from "dayjs/plugin/utc.js";
-import { z } from "zod";
+import * as z from "zod";
 
 import { FeedError } from "../feedError";
 import type { Report, Site } from "./feed";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { FeedError } from "../feedError";
 import type { Feed } from "./feed";

@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { z } from "zod";
+import * as z from "zod";
 
 import type { Feed } from "./feed";
 import { atSites, decimal, measured, rowsOf, TEN_MINUTES, utcTime } from "./fields";

@@ -1,6 +1,6 @@
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
+import * as z from "zod";
 
 import { usePreference } from "@/hooks/usePreference";
 import { BUILT_IN_SERVER } from "@/platform/builtInServer";

@@ -1,5 +1,5 @@
 import { pairedDeviceSchema } from "@packages/domain/device/pairedDevice";
-import { z } from "zod";
+import * as z from "zod";
 
 import { definePreference } from "../preferences/definePreference";
 

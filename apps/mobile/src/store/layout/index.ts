@@ -3,7 +3,7 @@ import { i18n } from "@packages/i18n/i18n";
 import { isAnyOf } from "@reduxjs/toolkit";
 import { buffers } from "redux-saga";
 import { actionChannel, call, put, select, take, takeEvery } from "typed-redux-saga";
-import { z } from "zod";
+import * as z from "zod";
 
 import { layoutRepository } from "@/repositories/layoutRepository";
 import { alertRaised, noticeHidden, noticeShown } from "../alerts/alertsSlice";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 import { MARKER_COLORS } from "@/theme/markerColors";
 import { definePreference } from "../preferences/definePreference";

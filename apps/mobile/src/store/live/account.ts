@@ -1,5 +1,5 @@
 import { userSchema } from "@packages/types/account";
-import { z } from "zod";
+import * as z from "zod";
 
 import { definePreference } from "../preferences/definePreference";
 import type { StoredPreferences } from "../preferences/preferencesSlice";

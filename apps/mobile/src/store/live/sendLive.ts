@@ -1,6 +1,6 @@
 import type { MediaFilesPort } from "@packages/platform/mediaFiles";
 import { mediaUrlSchema, receiptSchema } from "@packages/types/live";
-import { z } from "zod";
+import * as z from "zod";
 
 import { api, ONE_TRY } from "@/api/client";
 import { actingAs, type Credentials } from "@/api/credentials";

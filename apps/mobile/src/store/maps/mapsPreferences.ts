@@ -1,5 +1,5 @@
 import { mapStyleSchema, tileProviderSchema } from "@packages/domain/map/styles";
-import { z } from "zod";
+import * as z from "zod";
 
 import { ZONE_COLORINGS } from "@/theme/airspace";
 import { definePreference } from "../preferences/definePreference";

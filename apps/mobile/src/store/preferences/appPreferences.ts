@@ -1,6 +1,6 @@
 import { METRIC_UNITS, unitsSchema } from "@packages/domain/units/units";
 import { languageSchema } from "@packages/types/language";
-import { z } from "zod";
+import * as z from "zod";
 
 import { definePreference } from "./definePreference";
 

@@ -1,5 +1,5 @@
 import { flightIdSchema } from "@packages/domain/track/ids";
-import { z } from "zod";
+import * as z from "zod";
 
 import { definePreference } from "../preferences/definePreference";
 

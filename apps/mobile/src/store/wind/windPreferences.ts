@@ -1,5 +1,5 @@
 import { stationIdSchema } from "@packages/domain/wind/station";
-import { z } from "zod";
+import * as z from "zod";
 
 import { definePreference } from "../preferences/definePreference";
 
