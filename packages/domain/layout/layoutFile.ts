@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { toDotPath } from "zod/v4/core";
 
 import { InputError } from "../errors/inputError";
 import { isOnGrid, overlap } from "./grid";
@@ -81,7 +82,7 @@ export function readLayout(text: string): Layout {
 
   const layout = layoutSchema.safeParse(json);
   if (!layout.success) {
-    const field = z.core.toDotPath(layout.error.issues[0]?.path ?? []);
+    const field = toDotPath(layout.error.issues[0]?.path ?? []);
     throw fault("invalid", `The layout has a wrong or missing value at ${field}.`, { field });
   }
   checkGrid(layout.data);

@@ -1,4 +1,5 @@
-import { type ZodType, z } from "zod";
+import * as z from "zod";
+import { toDotPath } from "zod/v4/core";
 
 import type { Task, Turnpoint } from "./task";
 import { timeOfDayMs } from "./taskDay";
@@ -79,10 +80,10 @@ const codeForm = z.object({
 });
 
 /** Refuses with the path of the first value that does not fit. */
-export function checked<Value>(schema: ZodType<Value>, json: unknown): Value {
+export function checked<Value>(schema: z.ZodType<Value>, json: unknown): Value {
   const { data, error } = schema.safeParse(json);
   if (!error) return data;
-  throw taskError("badValue", { field: z.core.toDotPath(error.issues[0]?.path ?? []) });
+  throw taskError("badValue", { field: toDotPath(error.issues[0]?.path ?? []) });
 }
 
 function aboveGoal(points: XctrackPoint[], heightM: number | null | undefined): number | null {
