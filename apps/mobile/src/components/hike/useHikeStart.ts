@@ -37,7 +37,7 @@ export function useHikeStart() {
     if (priorFixT !== null) {
       inputs.push({ kind: "priorFix", fixT: priorFixT, utcOffsetMin: dayjs().utcOffset() });
     }
-    dispatch(armRequested({ kind: "hikefly", taskId: task?.id, inputs }));
+    dispatch(armRequested({ kind: "hikefly", inputs }));
   }
 
   return {

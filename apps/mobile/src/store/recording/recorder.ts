@@ -103,7 +103,7 @@ export function createRecorder({ sensors, dispatch, now, newId }: Dependencies) 
         await (open ? sensors.start() : sensors.stop());
       }),
 
-    arm: ({ kind, taskId, inputs = [] }: Arming, practice?: Source & { startT: number }) =>
+    arm: ({ kind, inputs = [] }: Arming, practice?: Source & { startT: number }) =>
       inTurn(async () => {
         if (open) return;
         const flight: Flight = {
@@ -114,7 +114,7 @@ export function createRecorder({ sensors, dispatch, now, newId }: Dependencies) 
           state: kind === "flight" ? "armed" : "recording",
           startedAt: practice?.startT ?? now(),
           endedAt: null,
-          taskId: taskId ?? null,
+          taskId: null,
           title: "",
         };
         const recording = openRecording({ flight, dispatch, now });

@@ -15,7 +15,7 @@ type Untimed<Input> = Input extends unknown ? Omit<Input, "t"> : never;
 /** The recorder adds the time, by the receiver's clock. */
 export type UntimedInput = Untimed<PilotInput>;
 
-export type Arming = { kind: RecordingKind; taskId?: string; inputs?: UntimedInput[] };
+export type Arming = { kind: RecordingKind; inputs?: UntimedInput[] };
 type Snapshot = { flight: Flight; tracker: TrackerState; trail: Trail };
 
 export const armRequested = createAction<Arming>("recording/armRequested");
