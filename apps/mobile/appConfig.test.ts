@@ -1,10 +1,12 @@
 import { execFileSync } from "node:child_process";
 import { fileURLToPath } from "node:url";
 
+import { languageSchema } from "@packages/types/language";
 import { beforeAll, expect, test } from "vitest";
 
 let infoPlist;
 let manifest;
+let locales;
 
 beforeAll(() => {
   const config = execFileSync(
@@ -15,7 +17,9 @@ beforeAll(() => {
       env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     },
   );
-  const { ios, android } = JSON.parse(String(config))._internal.modResults;
+  const resolved = JSON.parse(String(config));
+  const { ios, android } = resolved._internal.modResults;
+  locales = resolved.locales;
   infoPlist = ios.infoPlist;
   manifest = android.manifest.manifest;
 });
@@ -59,4 +63,19 @@ test("Android may record from a foreground service", () => {
 test("Android is asked for neither location at all times nor drawing over other apps", () => {
   expect(androidPermissions()).not.toContain("ACCESS_BACKGROUND_LOCATION");
   expect(androidPermissions()).not.toContain("SYSTEM_ALERT_WINDOW");
+});
+
+test("both phones know the app's languages", () => {
+  expect(infoPlist.CFBundleLocalizations).toEqual([...languageSchema.options].sort());
+  expect(manifest.application[0].$["android:localeConfig"]).toBe("@xml/locales_config");
+});
+
+test("iOS gives each of its reasons in the phone's language", () => {
+  const keys = Object.keys(infoPlist).filter((key) => locales.en.ios[key] === infoPlist[key]);
+  expect(keys).toEqual(Object.keys(infoPlist).filter((key) => /^Glider /.test(infoPlist[key])));
+  expect(locales.de.ios.NSMotionUsageDescription).toMatch(/^Glider liest/);
+  for (const language of languageSchema.options) {
+    // Expo writes them between double quotes, unescaped.
+    for (const key of keys) expect(locales[language].ios[key]).toMatch(/^[^"\\]+$/);
+  }
 });

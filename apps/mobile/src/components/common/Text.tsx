@@ -1,3 +1,4 @@
+import { readyForCapitals } from "@packages/i18n/i18n";
 import { Text as NativeText, type TextProps } from "react-native";
 
 import { cn } from "@/theme/cn";
@@ -19,12 +20,14 @@ type Props = TextProps & {
   tabular?: boolean;
 };
 
-export function Text({ variant = "body", tabular, className, style, ...props }: Props) {
+export function Text({ variant = "body", tabular, className, style, children, ...props }: Props) {
   return (
     <NativeText
       className={cn("font-normal text-ink", VARIANTS[variant], className)}
       style={tabular ? [TABULAR, style] : style}
       {...props}
-    />
+    >
+      {variant === "label" && typeof children === "string" ? readyForCapitals(children) : children}
+    </NativeText>
   );
 }

@@ -31,7 +31,8 @@ function* storePreferences() {
 
 function* followLanguage() {
   yield* takeLatest(languagePreference.changed, function* () {
-    yield* call(applyLanguage, yield* select(languagePreference.select));
+    const applied = yield* call(applyLanguage, yield* select(languagePreference.select));
+    if (!applied) yield* put(noticeShown({ text: i18n.t("error.offline") }));
   });
 }
 
