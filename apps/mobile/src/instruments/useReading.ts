@@ -3,7 +3,7 @@ import { isFresh, latestT } from "@packages/domain/tracker/readings";
 import type { TrackerState } from "@packages/domain/tracker/tracker";
 import { useMemo } from "react";
 
-import { isAppVisible } from "@/platform/visibility";
+import { isAppVisible, watchVisibility } from "@/platform/visibility";
 import { trackerNow } from "@/store/altitude/trackerClock";
 import { type InstrumentSource, useInstrumentSource } from "./source";
 import { useSelection } from "./useInstrument";
@@ -11,20 +11,35 @@ import { useSelection } from "./useInstrument";
 const listeners = new Set<() => void>();
 let timer: ReturnType<typeof setInterval> | undefined;
 let ticks = 0;
+let stopWatchingVisibility = () => {};
+
+function tick(): void {
+  ticks++;
+  for (const listener of listeners) listener();
+}
 
 /** One timer serves every reading, and none runs while no reading is on screen. */
-function watchSeconds(onTick: () => void): () => void {
-  listeners.add(onTick);
-  timer ??= setInterval(() => {
-    if (!isAppVisible()) return;
-    ticks++;
-    for (const listener of listeners) listener();
-  }, SECOND_MS);
-  return () => {
-    listeners.delete(onTick);
-    if (listeners.size > 0) return;
+function setTimer(): void {
+  if (listeners.size > 0 && isAppVisible()) timer ??= setInterval(tick, SECOND_MS);
+  else {
     clearInterval(timer);
     timer = undefined;
+  }
+}
+
+function watchSeconds(onTick: () => void): () => void {
+  if (listeners.size === 0) {
+    stopWatchingVisibility = watchVisibility((visible) => {
+      setTimer();
+      if (visible) tick();
+    });
+  }
+  listeners.add(onTick);
+  setTimer();
+  return () => {
+    listeners.delete(onTick);
+    if (listeners.size === 0) stopWatchingVisibility();
+    setTimer();
   };
 }
 
