@@ -34,8 +34,7 @@ test.describe("on a German phone", () => {
     expect(fetched).toEqual(["texts"]);
 
     await press(page, "tab.settings");
-    await page.getByTestId("settings.unit.altitude").getByText("ft").click();
-    await press(page, "settings.manual");
+    await press(page, "settings.unit.altitude.ft", "settings.manual");
     await expect(page.getByTestId(/^manual\.chapter\./)).toHaveCount(18);
     expect(fetched).toEqual(["texts", "manual"]);
 
