@@ -22,30 +22,12 @@ const WEST = 87;
 const VALID = 65;
 const VOID = 86;
 
-/** Each byte's value as a digit. Any other byte makes every number that holds it negative. */
-const DIGIT = Int32Array.from({ length: 256 }, (_, byte) =>
-  byte >= ZERO && byte <= ZERO + 9 ? byte - ZERO : -1000,
-);
-
-function twoDigits(bytes: Uint8Array, at: number): number {
-  return (DIGIT[bytes[at] ?? 0] ?? 0) * 10 + (DIGIT[bytes[at + 1] ?? 0] ?? 0);
-}
-
-function threeDigits(bytes: Uint8Array, at: number): number {
-  return twoDigits(bytes, at) * 10 + (DIGIT[bytes[at + 2] ?? 0] ?? 0);
-}
-
-/** Negative if any of them is no digit. */
-function fiveDigits(bytes: Uint8Array, at: number): number {
-  const low = threeDigits(bytes, at + 2);
-  return low < 0 ? low : twoDigits(bytes, at) * 1000 + low;
-}
-
+/** Negative if any of them is no digit. One small loop, which the engine can inline at each use. */
 function digits(bytes: Uint8Array, from: number, to: number): number {
   let value = 0;
   for (let at = from; at < to; at++) {
-    const digit = DIGIT[bytes[at] ?? 0] ?? 0;
-    if (digit < 0) return -1;
+    const digit = (bytes[at] ?? 0) ^ ZERO;
+    if (digit > 9) return -1;
     value = value * 10 + digit;
   }
   return value;
@@ -53,7 +35,7 @@ function digits(bytes: Uint8Array, from: number, to: number): number {
 
 function altitude(bytes: Uint8Array, at: number): number | null {
   const negative = bytes[at] === MINUS;
-  const metres = negative ? digits(bytes, at + 1, at + 5) : fiveDigits(bytes, at);
+  const metres = digits(bytes, negative ? at + 1 : at, at + 5);
   if (metres < 0) return null;
   return negative ? 0 - metres : metres;
 }
@@ -78,13 +60,13 @@ export function readFixLine(
   end: number,
   extensions: Extensions,
 ): DraftFix | null {
-  const hours = twoDigits(bytes, start + 1);
-  const minutes = twoDigits(bytes, start + 3);
-  const seconds = twoDigits(bytes, start + 5);
-  const latDeg = twoDigits(bytes, start + 7);
-  const latMilliMin = fiveDigits(bytes, start + 9);
-  const lonDeg = threeDigits(bytes, start + 15);
-  const lonMilliMin = fiveDigits(bytes, start + 18);
+  const hours = digits(bytes, start + 1, start + 3);
+  const minutes = digits(bytes, start + 3, start + 5);
+  const seconds = digits(bytes, start + 5, start + 7);
+  const latDeg = digits(bytes, start + 7, start + 9);
+  const latMilliMin = digits(bytes, start + 9, start + 14);
+  const lonDeg = digits(bytes, start + 15, start + 18);
+  const lonMilliMin = digits(bytes, start + 18, start + 23);
   if ((hours | minutes | seconds | latDeg | latMilliMin | lonDeg | lonMilliMin) < 0) return null;
   // Recorders that round late write 60.000 minutes, which still names one place.
   if (hours > 23 || minutes > 59 || seconds > 59 || latMilliMin > 60_000 || lonMilliMin > 60_000) {
