@@ -88,6 +88,26 @@ test("an imported zone warns of its floor after a restart, until it is silenced"
   await expect(page.getByTestId("alert.card")).toBeHidden();
 });
 
+test("a notice is imported, and an imported cable warns of itself ahead", async ({ page }) => {
+  const notice = `A0001/27 NOTAMN
+Q) LSAS/QRTCA/IV/BO/W/000/100/4700N00800E003
+A) LSAS B) 2701010000 C) PERM
+E) TEMPO RESTRICTED AREA
+F) GND G) FL100`;
+  const cable = "lat,lon,lat2,lon2,type,top\n46.49,8.506,46.51,8.506,cable,1900\n";
+  await openApp(page);
+  await press(page, "tab.maps", "maps.airspace", "airspace.paste");
+  await page.getByTestId("airspace.pasteText").fill(notice);
+  await press(page, "airspace.pasteSave");
+  await expect(page.getByTestId("airspace.file")).toHaveCount(1);
+  await pickFiles(page, "airspace.import.obstacles", textFile("cables.csv", cable));
+  await expect(page.getByTestId("airspace.file")).toHaveCount(2);
+
+  await press(page, "page.back");
+  await sendFixes(page, await flyAndOpenSideView(page, [{ sec: 40, kmh: 35 }]));
+  await expect(page.getByTestId("alert.card")).toContainText(/cable/i);
+});
+
 test("a cell that failed is retried, and then works with the tile server stopped", async ({
   page,
   guard,
@@ -132,6 +152,9 @@ test("a cell that failed is retried, and then works with the tile server stopped
     await expect(visible(page, "airspace.sideView").locator("polygon")).toHaveCount(1);
     await sendFixes(page, rest);
     await expect(visible(page, "tile.heightAboveGround")).toContainText(String(1770 - GROUND_M));
+
+    await press(page, "cockpit.menu", "menu.home", "tab.maps", "maps.delete", "maps.delete");
+    await expect(page.getByTestId("maps.cell")).toHaveCount(0);
   } finally {
     tiles.stop();
     await page.close();
