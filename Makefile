@@ -7,6 +7,8 @@ sources = $(shell find $(1) -name node_modules -prune -o -name vendor -prune -o 
 	-o -type f ! -name '*.test.*' -print)
 INSTALLED := node_modules/.modules.yaml
 MOBILE := cd apps/mobile &&
+# On two cores Metro would use one.
+EXPORT := node_modules/.bin/expo export --max-workers $(shell node -p 'String(Math.min(4, os.availableParallelism()))')
 
 .PHONY: start build install test lint unit native browser e2e package bench fixtures
 
@@ -30,8 +32,8 @@ unit: $(INSTALLED) dist/glider.mjs
 	scripts/withPostgres.sh vitest run apps/backend
 
 native: $(INSTALLED)
-	$(MOBILE) node_modules/.bin/jest
-	$(MOBILE) node_modules/.bin/expo export --platform ios --platform android \
+	$(MOBILE) node_modules/.bin/jest --maxWorkers=100%
+	$(MOBILE) $(EXPORT) --platform ios --platform android \
 		--output-dir dist $(if $(filter aarch64,$(shell uname -m)),--no-bytecode)
 
 browser: $(INSTALLED)
@@ -59,5 +61,5 @@ dist/glider.mjs: $(INSTALLED) scripts/buildCommand.ts $(call sources,apps/backen
 
 dist/web/index.html: $(INSTALLED) scripts/finishWeb.ts $(call sources,apps/mobile/src apps/mobile/assets packages) \
 		$(wildcard apps/mobile/*.* apps/mobile/public/*.*)
-	$(MOBILE) node_modules/.bin/expo export --platform web --output-dir .expo/web
+	$(MOBILE) $(EXPORT) --platform web --output-dir .expo/web
 	tsx scripts/finishWeb.ts

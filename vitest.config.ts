@@ -8,6 +8,8 @@ export default defineConfig({
     include: ["{apps,packages,infra}/**/*.test.ts"],
     exclude: ["**/node_modules/**", "**/*.native.test.*"],
     setupFiles: ["scripts/seedProperties.ts"],
+    // The default leaves a core idle, which on two cores is half of them.
+    maxWorkers: "100%",
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

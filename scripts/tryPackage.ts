@@ -5,6 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { startGlider } from "../e2e/setup/glider";
+import { name } from "../package.json";
 import { writeIgc } from "../packages/domain/igc/writeIgc";
 import { practiceFlight } from "../packages/domain/practice/practiceFlight";
 
@@ -30,11 +31,13 @@ try {
 
   const server = await startGlider({}, command);
   try {
-    const builtFiles = readdirSync("dist/web", { recursive: true, encoding: "utf8" });
+    // Another source has a build of its own, whose files have other names.
+    const built = process.argv[2] ? join(folder, "node_modules", name) : ".";
+    const builtFiles = readdirSync(join(built, "dist/web"), { recursive: true, encoding: "utf8" });
     for (const path of [
       "",
       "health",
-      ...builtFiles.filter((name) => /\.(js|wasm|ttf|wav)$/.test(name)),
+      ...builtFiles.filter((file) => /\.(js|wasm|ttf|wav)$/.test(file)),
     ]) {
       assert.equal((await fetch(`${server.url}/${path}`, { method: "HEAD" })).status, 200, path);
     }
