@@ -12,7 +12,7 @@ import { Button } from "../common/Button";
 import { Field, validateWith } from "../common/Field";
 import { Page } from "../common/Page";
 import { Text } from "../common/Text";
-import { FormButtons } from "./FormButtons";
+import { CancelAndSave } from "./CancelAndSave";
 
 export function PolarPage() {
   const { t } = useTranslation("tasks");
@@ -41,7 +41,7 @@ export function PolarPage() {
   return (
     <Page
       title={t("polar.title")}
-      footer={<FormButtons onCancel={navigation.goBack} onSave={form.submitForm} />}
+      footer={<CancelAndSave onCancel={navigation.goBack} onSave={form.submitForm} />}
     >
       <Text className="px-1 text-muted">{t("polar.hint")}</Text>
       <Field {...field("glideRatio")} inputMode="decimal" label={t("polar.glideRatio")} />

@@ -13,7 +13,7 @@ import { Pending } from "../common/Pending";
 import { Section } from "../common/Section";
 import { Segmented } from "../common/Segmented";
 import { Sheet } from "../common/Sheet";
-import { FormButtons } from "./FormButtons";
+import { CancelAndSave } from "./CancelAndSave";
 import { SourceRows } from "./SourceRows";
 import { TurnpointFields } from "./TurnpointFields";
 import { blankTurnpoint } from "./taskForm";
@@ -31,7 +31,10 @@ function TaskForm({ saved }: { saved: Task | null }) {
   const count = { max: MAX_TURNPOINTS, found: turnpoints.length };
 
   return (
-    <Page title={saved?.name ?? t("new")} footer={<FormButtons onCancel={cancel} onSave={save} />}>
+    <Page
+      title={saved?.name ?? t("new")}
+      footer={<CancelAndSave onCancel={cancel} onSave={save} />}
+    >
       <Field {...field("name")} label={t("form.name")} />
       <Segmented
         choices={TASK_TYPES}

@@ -7,7 +7,7 @@ import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Input } from "../common/Input";
 import { Page } from "../common/Page";
-import { FormButtons } from "./FormButtons";
+import { CancelAndSave } from "./CancelAndSave";
 import { SourceRows } from "./SourceRows";
 import { TaskPreview } from "./TaskPreview";
 import { useTaskImport } from "./useTaskImport";
@@ -24,7 +24,7 @@ export function TaskImportPage() {
       <Page
         title={task.name}
         subtitle={words.summary(task)}
-        footer={<FormButtons onCancel={discard} onSave={() => save(task)} />}
+        footer={<CancelAndSave onCancel={discard} onSave={() => save(task)} />}
       >
         <TaskPreview task={task} />
       </Page>

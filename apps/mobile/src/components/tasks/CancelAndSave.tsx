@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { taskIds } from "@/testIds/tasks";
 import { Button } from "../common/Button";
 
-export function FormButtons({ onCancel, onSave }: { onCancel: () => void; onSave: () => void }) {
+export function CancelAndSave({ onCancel, onSave }: { onCancel: () => void; onSave: () => void }) {
   const { t } = useTranslation();
   return (
     <>
