@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Account } from "@/store/live/account";
 import { accountIds as ids } from "@/testIds/live";
-import { Button } from "../common/Button";
+import { CancelOr } from "../common/CancelOr";
 import { Field } from "../common/Field";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
@@ -19,17 +19,14 @@ export function PasswordSheet({ purpose, account, onClose }: Props) {
   const { form, deleting, passwordHint, busy, fault } = usePasswordForm(purpose, account, onClose);
 
   const footer = (
-    <>
-      <Button variant="secondary" className="flex-1" label={t("common:cancel")} onPress={onClose} />
-      <Button
-        variant={deleting ? "dangerSolid" : "primary"}
-        className="flex-1"
-        label={t(deleting ? "common:delete" : "common:save")}
-        busy={busy}
-        onPress={form.submitForm}
-        testID={ids.confirm}
-      />
-    </>
+    <CancelOr
+      onCancel={onClose}
+      variant={deleting ? "dangerSolid" : "primary"}
+      label={t(deleting ? "common:delete" : "common:save")}
+      busy={busy}
+      onPress={form.submitForm}
+      testID={ids.confirm}
+    />
   );
 
   return (

@@ -5,11 +5,11 @@ import { useDispatch } from "react-redux";
 
 import { accountApi } from "@/api/accountApi";
 import { useNotice } from "@/hooks/useNotice";
+import { useServerCall } from "@/hooks/useServerCall";
 import type { Account } from "@/store/live/account";
 import { signedOut } from "@/store/live/liveSlice";
 import { validateWith } from "../common/Field";
 import { useAccount } from "./useAccount";
-import { useServerCall } from "./useServerCall";
 
 export type PasswordPurpose = "changePassword" | "delete";
 
@@ -18,7 +18,7 @@ export function usePasswordForm(purpose: PasswordPurpose, account: Account, onDo
   const dispatch = useDispatch();
   const notify = useNotice();
   const { adopt } = useAccount();
-  const { run, busy, fault } = useServerCall();
+  const { run, busy, fault } = useServerCall({ 403: t("fault.wrongPassword") });
   const passwordHint = t("passwordHint", { length: MIN_PASSWORD_LENGTH });
   const deleting = purpose === "delete";
 

@@ -6,11 +6,11 @@ import { useDispatch } from "react-redux";
 import { accountApi } from "@/api/accountApi";
 import { credentialKeeper } from "@/api/credentials";
 import { useNotice } from "@/hooks/useNotice";
+import { useServerCall } from "@/hooks/useServerCall";
 import { downloadFlights } from "@/store/live/flightTransfers";
 import { signedOut } from "@/store/live/liveSlice";
 import { validateWith } from "../common/Field";
 import { useAccount } from "./useAccount";
-import { useServerCall } from "./useServerCall";
 
 export function useProfile(user: User) {
   const { t } = useTranslation("account");

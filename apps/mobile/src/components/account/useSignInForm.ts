@@ -4,12 +4,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { accountApi } from "@/api/accountApi";
+import { useServerCall } from "@/hooks/useServerCall";
 import { useAppSelector } from "@/store/hooks";
 import { pilotNamePreference } from "@/store/preferences/appPreferences";
 import { selectServerUrl } from "@/store/server";
 import { validateWith } from "../common/Field";
 import { useAccount } from "./useAccount";
-import { useServerCall } from "./useServerCall";
 
 export const SIGN_IN_MODES = ["login", "register"] as const;
 
@@ -19,7 +19,10 @@ export function useSignInForm(onDone?: () => void) {
   const server = useAppSelector(selectServerUrl);
   const displayName = useAppSelector(pilotNamePreference.select);
   const { adopt } = useAccount();
-  const { run, busy, fault } = useServerCall();
+  const { run, busy, fault } = useServerCall({
+    401: t("fault.wrongLogin"),
+    409: t("fault.emailTaken"),
+  });
   const passwordHint = t("passwordHint", { length: MIN_PASSWORD_LENGTH });
 
   const form = useFormik({

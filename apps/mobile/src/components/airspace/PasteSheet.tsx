@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { airspaceIds } from "@/testIds/maps";
-import { Button } from "../common/Button";
+import { CancelOr } from "../common/CancelOr";
 import { Input } from "../common/Input";
 import { Sheet } from "../common/Sheet";
 
@@ -21,21 +21,13 @@ export function PasteSheet({ onSave, onClose, refusal }: Props) {
     <Sheet
       title={t("paste")}
       footer={
-        <>
-          <Button
-            variant="secondary"
-            className="flex-1"
-            label={t("common:cancel")}
-            onPress={onClose}
-          />
-          <Button
-            className="flex-1"
-            label={t("common:import")}
-            disabled={!text.trim()}
-            testID={airspaceIds.pasteSave}
-            onPress={save}
-          />
-        </>
+        <CancelOr
+          onCancel={onClose}
+          label={t("common:import")}
+          disabled={!text.trim()}
+          testID={airspaceIds.pasteSave}
+          onPress={save}
+        />
       }
     >
       <Input

@@ -5,6 +5,7 @@ import { FlatList } from "react-native";
 
 import { competitionApi } from "@/api/competitionApi";
 import { useLoaded } from "@/hooks/useLoaded";
+import { useServerCall } from "@/hooks/useServerCall";
 import { competitionIds as ids } from "@/testIds/competitions";
 import { FaultBanner } from "../account/FaultBanner";
 import { Badge } from "../common/Badge";
@@ -14,12 +15,11 @@ import { Pending } from "../common/Pending";
 import { Row } from "../common/Row";
 import { Sheet } from "../common/Sheet";
 import { type Membership, memberPage } from "./memberPage";
-import { useRequest } from "./useRequest";
 
 function Members({ competition: { id, name }, organiser }: Membership) {
   const { t } = useTranslation("competitions");
   const { data, error, reload } = useLoaded(useCallback(() => competitionApi.members(id), [id]));
-  const { run, busy, fault } = useRequest();
+  const { run, busy, fault } = useServerCall();
   const [chosen, setChosen] = useState<Member | null>(null);
 
   const promote = (member: Member) =>

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useServerCall } from "@/hooks/useServerCall";
 import { competitionIds as ids } from "@/testIds/competitions";
 import { FaultBanner } from "../account/FaultBanner";
 import { Pending } from "../common/Pending";
@@ -10,7 +11,6 @@ import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 import { TaskRow } from "../tasks/TaskRow";
 import { useTasks } from "../tasks/useTasks";
-import { useRequest } from "./useRequest";
 
 type Props = {
   title: string;
@@ -23,7 +23,7 @@ type Props = {
 export function PublishSheet({ title, publish, onClose, children }: Props) {
   const { t } = useTranslation("competitions");
   const { data: tasks, error, reload } = useTasks();
-  const { run, fault } = useRequest();
+  const { run, fault } = useServerCall();
   // One id for the sheet, so that a second press or try publishes no second task.
   const [id] = useState<TaskId>(() => taskIdSchema.parse(randomUUID()));
 

@@ -8,10 +8,10 @@ import { useTranslation } from "react-i18next";
 
 import { competitionApi } from "@/api/competitionApi";
 import { useNotice } from "@/hooks/useNotice";
+import { useServerCall } from "@/hooks/useServerCall";
 import { linkSharing } from "@/platform/linkSharing";
 import { competitionRepository } from "@/repositories/competitionRepository";
 import type { Membership } from "./memberPage";
-import { useRequest } from "./useRequest";
 
 export const TASK_DAYS = ["today", "tomorrow"] as const;
 
@@ -25,7 +25,7 @@ export function useCompetitionPage(membership: Membership) {
   const { t } = useTranslation(["competitions", "live"]);
   const navigation = useNavigation();
   const notify = useNotice();
-  const { run, busy, fault } = useRequest({ 409: t("lastOrganiser") });
+  const { run, busy, fault } = useServerCall({ 409: t("lastOrganiser") });
   const [day, setDay] = useState<(typeof TASK_DAYS)[number]>("today");
 
   return {

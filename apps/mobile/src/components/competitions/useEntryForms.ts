@@ -15,6 +15,7 @@ import { useDispatch } from "react-redux";
 
 import { competitionApi } from "@/api/competitionApi";
 import { useFormat } from "@/hooks/useFormat";
+import { useServerCall } from "@/hooks/useServerCall";
 import { useRouteParams } from "@/navigation/useRouteParams";
 import { localPushGate } from "@/platform/localPushGate";
 import { competitionRepository } from "@/repositories/competitionRepository";
@@ -22,14 +23,13 @@ import { competitionsWanted } from "@/store/competitions/messengerSlice";
 import { useAppSelector } from "@/store/hooks";
 import { selectAccount } from "@/store/live/account";
 import { validateWith } from "../common/Field";
-import { useRequest } from "./useRequest";
 
 /** What creating and joining share: each ends on the competition's page. */
 function useEntry(wording?: Record<number, string>) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const userId = useAppSelector(selectAccount)?.user.id;
-  const { run, ...request } = useRequest(wording);
+  const { run, ...request } = useServerCall(wording);
 
   const enter = (ask: () => Promise<Competition>) =>
     run(async () => {

@@ -5,18 +5,18 @@ import { useCallback } from "react";
 import { competitionApi } from "@/api/competitionApi";
 import { connectionFault } from "@/api/connectionFault";
 import { useLoaded } from "@/hooks/useLoaded";
+import { useServerCall } from "@/hooks/useServerCall";
 import { useRouteParams } from "@/navigation/useRouteParams";
 import { resultRepository } from "@/repositories/resultRepository";
 import type { Membership } from "./memberPage";
 import { refresh } from "./useCompetitionPage";
-import { useRequest } from "./useRequest";
 
 export function useResults(membership: Membership) {
   const { id, tasks } = membership.competition;
   const userId = membership.user.id;
   const { taskId } = useRouteParams<"Results">();
   const navigation = useNavigation();
-  const { run, busy, fault } = useRequest();
+  const { run, busy, fault } = useServerCall();
 
   const loaded = useLoaded(
     useCallback(async () => {

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { api } from "@/api/client";
+import { useServerCall } from "@/hooks/useServerCall";
 import { useAppSelector } from "@/store/hooks";
 import { selectAccount } from "@/store/live/account";
 import { guideIds as ids } from "@/testIds/competitions";
@@ -13,7 +14,6 @@ import { DeleteButton } from "../common/DeleteButton";
 import { Row } from "../common/Row";
 import { PublishSheet } from "../competitions/PublishSheet";
 import { useOpenTask } from "../competitions/useOpenTask";
-import { useRequest } from "../competitions/useRequest";
 import { PagedRows } from "./PagedRows";
 import { useGuideList } from "./useGuideList";
 
@@ -23,7 +23,7 @@ export function Routes() {
   const openTask = useOpenTask();
   const account = useAppSelector(selectAccount);
   const listing = useGuideList("routes", routePageSchema);
-  const { run, fault } = useRequest();
+  const { run, fault } = useServerCall();
   const [publishing, setPublishing] = useState(false);
 
   return (

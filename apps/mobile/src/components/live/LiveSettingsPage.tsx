@@ -2,11 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { accountApi } from "@/api/accountApi";
+import { useServerCall } from "@/hooks/useServerCall";
 import { liveIds as ids } from "@/testIds/live";
 import { FaultBanner } from "../account/FaultBanner";
 import { useAccount } from "../account/useAccount";
-import { useServerCall } from "../account/useServerCall";
 import { Button } from "../common/Button";
+import { CancelOr } from "../common/CancelOr";
 import { Page } from "../common/Page";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
@@ -24,16 +25,13 @@ function RenewSheet({ onClose }: { onClose: () => void }) {
   }
 
   const footer = (
-    <>
-      <Button variant="secondary" className="flex-1" label={t("common:cancel")} onPress={onClose} />
-      <Button
-        className="flex-1"
-        label={t("link.renew")}
-        busy={busy}
-        onPress={() => run(renew)}
-        testID={ids.confirmRenew}
-      />
-    </>
+    <CancelOr
+      onCancel={onClose}
+      label={t("link.renew")}
+      busy={busy}
+      onPress={() => run(renew)}
+      testID={ids.confirmRenew}
+    />
   );
   return (
     <Sheet title={t("link.renew")} footer={footer}>

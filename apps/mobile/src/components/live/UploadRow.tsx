@@ -2,11 +2,11 @@ import type { FlightId } from "@packages/domain/track/ids";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { useTranslation } from "react-i18next";
 
+import { useServerCall } from "@/hooks/useServerCall";
 import { uploadRepository } from "@/repositories/uploadRepository";
 import { removeUpload } from "@/store/live/flightTransfers";
 import { uploadIds as ids } from "@/testIds/live";
 import { FaultBanner } from "../account/FaultBanner";
-import { useServerCall } from "../account/useServerCall";
 import { Button } from "../common/Button";
 import { DeleteButton } from "../common/DeleteButton";
 import { Row } from "../common/Row";

@@ -12,6 +12,7 @@ import { UploadRow } from "@/components/live/UploadRow";
 import { useFormat } from "@/hooks/useFormat";
 import { TRACK_FORMATS } from "@/store/logbook/flightFiles";
 import { logbookIds } from "@/testIds/logbook";
+import { CancelOr } from "../common/CancelOr";
 import { entryTitle } from "./entryTitle";
 import { useExport } from "./useExport";
 import { type FlightDetailsProps, useFlightDetails } from "./useFlightDetails";
@@ -26,16 +27,12 @@ export function FlightDetailsSheet(props: FlightDetailsProps) {
   const { exporting, exportAs, note } = useExport(entry);
 
   const footer = (
-    <>
-      <Button variant="secondary" className="flex-1" label={t("common:cancel")} onPress={onClose} />
-      <Button
-        className="flex-1"
-        label={t("common:save")}
-        busy={form.isSubmitting}
-        testID={ids.save}
-        onPress={form.submitForm}
-      />
-    </>
+    <CancelOr
+      onCancel={onClose}
+      busy={form.isSubmitting}
+      testID={ids.save}
+      onPress={form.submitForm}
+    />
   );
 
   return (

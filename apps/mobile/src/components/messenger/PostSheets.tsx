@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "@/hooks/useFormat";
 import { messengerIds as ids } from "@/testIds/competitions";
-import { Button } from "../common/Button";
+import { CancelOr } from "../common/CancelOr";
 import { Field, validateWith } from "../common/Field";
 import { Segmented } from "../common/Segmented";
 import { Sheet } from "../common/Sheet";
@@ -18,10 +18,7 @@ type Props = { post: Post; onClose: () => void };
 function Buttons({ onClose, onSend }: { onClose: () => void; onSend: () => void }) {
   const { t } = useTranslation(["competitions", "common"]);
   return (
-    <>
-      <Button variant="secondary" className="flex-1" label={t("common:cancel")} onPress={onClose} />
-      <Button className="flex-1" label={t("messenger.send")} onPress={onSend} testID={ids.post} />
-    </>
+    <CancelOr onCancel={onClose} label={t("messenger.send")} onPress={onSend} testID={ids.post} />
   );
 }
 

@@ -6,7 +6,7 @@ import { usePreference } from "@/hooks/usePreference";
 import { BUILT_IN_SERVER } from "@/platform/builtInServer";
 import { serverPreference } from "@/store/preferences/appPreferences";
 import { settingsIds } from "@/testIds/settings";
-import { Button } from "../common/Button";
+import { CancelOr } from "../common/CancelOr";
 import { Field, validateWith } from "../common/Field";
 import { Sheet } from "../common/Sheet";
 
@@ -45,20 +45,7 @@ export function ServerSheet({ onClose }: { onClose: () => void }) {
     <Sheet
       title={t("server")}
       footer={
-        <>
-          <Button
-            className="flex-1"
-            variant="secondary"
-            label={t("common:cancel")}
-            onPress={onClose}
-          />
-          <Button
-            className="flex-1"
-            label={t("common:save")}
-            onPress={form.submitForm}
-            testID={settingsIds.serverSave}
-          />
-        </>
+        <CancelOr onCancel={onClose} onPress={form.submitForm} testID={settingsIds.serverSave} />
       }
     >
       <Field

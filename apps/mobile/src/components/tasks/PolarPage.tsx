@@ -9,10 +9,10 @@ import { useAppSelector } from "@/store/hooks";
 import { polarPreference, selectPolar } from "@/store/tasks/taskPreferences";
 import { taskIds } from "@/testIds/tasks";
 import { Button } from "../common/Button";
+import { CancelOr } from "../common/CancelOr";
 import { Field, validateWith } from "../common/Field";
 import { Page } from "../common/Page";
 import { Text } from "../common/Text";
-import { CancelAndSave } from "./CancelAndSave";
 
 export function PolarPage() {
   const { t } = useTranslation("tasks");
@@ -41,7 +41,9 @@ export function PolarPage() {
   return (
     <Page
       title={t("polar.title")}
-      footer={<CancelAndSave onCancel={navigation.goBack} onSave={form.submitForm} />}
+      footer={
+        <CancelOr testID={taskIds.save} onCancel={navigation.goBack} onPress={form.submitForm} />
+      }
     >
       <Text className="px-1 text-muted">{t("polar.hint")}</Text>
       <Field {...field("glideRatio")} inputMode="decimal" label={t("polar.glideRatio")} />

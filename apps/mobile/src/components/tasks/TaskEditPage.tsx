@@ -7,13 +7,13 @@ import { useRouteParams } from "@/navigation/useRouteParams";
 import { taskIds } from "@/testIds/tasks";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
+import { CancelOr } from "../common/CancelOr";
 import { Field } from "../common/Field";
 import { Page } from "../common/Page";
 import { Pending } from "../common/Pending";
 import { Section } from "../common/Section";
 import { Segmented } from "../common/Segmented";
 import { Sheet } from "../common/Sheet";
-import { CancelAndSave } from "./CancelAndSave";
 import { SourceRows } from "./SourceRows";
 import { TurnpointFields } from "./TurnpointFields";
 import { blankTurnpoint } from "./taskForm";
@@ -33,7 +33,7 @@ function TaskForm({ saved }: { saved: Task | null }) {
   return (
     <Page
       title={saved?.name ?? t("new")}
-      footer={<CancelAndSave onCancel={cancel} onSave={save} />}
+      footer={<CancelOr testID={taskIds.save} onCancel={cancel} onPress={save} />}
     >
       <Field {...field("name")} label={t("form.name")} />
       <Segmented

@@ -5,9 +5,9 @@ import { View } from "react-native";
 import { taskIds } from "@/testIds/tasks";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
+import { CancelOr } from "../common/CancelOr";
 import { Input } from "../common/Input";
 import { Page } from "../common/Page";
-import { CancelAndSave } from "./CancelAndSave";
 import { SourceRows } from "./SourceRows";
 import { TaskPreview } from "./TaskPreview";
 import { useTaskImport } from "./useTaskImport";
@@ -24,7 +24,7 @@ export function TaskImportPage() {
       <Page
         title={task.name}
         subtitle={words.summary(task)}
-        footer={<CancelAndSave onCancel={discard} onSave={() => save(task)} />}
+        footer={<CancelOr testID={taskIds.save} onCancel={discard} onPress={() => save(task)} />}
       >
         <TaskPreview task={task} />
       </Page>

@@ -5,7 +5,7 @@ import { connectionFault } from "@/api/connectionFault";
 import { statusOf } from "@/api/refusal";
 
 /** Runs a button's call, and words its failure. `wording` explains a status that the call expects. */
-export function useRequest(wording: Record<number, string> = {}) {
+export function useServerCall(wording: Record<number, string> = {}) {
   const { t } = useTranslation(["account", "common"]);
   const [state, setState] = useState<{ busy?: boolean; fault?: string }>({});
 
