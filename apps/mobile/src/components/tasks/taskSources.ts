@@ -1,13 +1,14 @@
 import { InputError } from "@packages/domain/errors/inputError";
 import { isTaskErrorCode, MAX_TASK_BYTES, taskError } from "@packages/domain/task/taskError";
 import { resolveTaskLink } from "@packages/domain/task/taskLink";
+import { textOf } from "@packages/domain/text/textOf";
 import { i18n } from "@packages/i18n/i18n";
 import type { PickedFile } from "@packages/platform/files";
 import axios from "axios";
 
 export async function textOfFile(file: PickedFile): Promise<string> {
   if (file.sizeBytes > MAX_TASK_BYTES) throw taskError("tooLarge");
-  return new TextDecoder().decode(await file.read());
+  return textOf(await file.read());
 }
 
 /** Follows a link with plain axios: the backend's client would hand the site the pilot's token. */
