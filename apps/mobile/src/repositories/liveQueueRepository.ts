@@ -4,6 +4,7 @@ import type { FlightId } from "@packages/domain/track/ids";
 
 import { announceChange } from "@/db/changes";
 import { database, type Sql } from "@/db/database";
+import { liveBacklog } from "./liveBacklog";
 
 export const LIVE_SESSIONS = "live_sessions";
 
@@ -40,6 +41,7 @@ function append(sql: Sql, id: FlightId, at: Position, held: boolean, mediaUrl: s
 }
 
 async function change(work: (sql: Sql) => Promise<unknown>): Promise<void> {
+  await liveBacklog.flush();
   await database.transaction(work);
   announceChange(LIVE_SESSIONS);
 }
@@ -49,7 +51,10 @@ function update(id: FlightId, set: string, values: (string | null)[] = [], where
   return change((sql) => sql.run(statement, [...values, id]));
 }
 
+/** `add`, `release` and `markSent` take effect with the next `flush`. */
 export const liveQueueRepository = {
+  flush: liveBacklog.flush,
+
   session: (id: FlightId) => database.first<LiveSession>(`${SESSIONS} WHERE flight_id = ?`, [id]),
 
   /** Starts a session, resumes it or changes its visibility. The server hears of it before any point. */
@@ -75,11 +80,11 @@ export const liveQueueRepository = {
     }),
 
   add: (id: FlightId, position: Position, held: boolean) =>
-    append(database, id, position, held, null),
+    liveBacklog.add((sql) => append(sql, id, position, held, null)),
 
   /** Numbers the held points from `fromT` on, and drops the earlier ones. */
   release: (id: FlightId, fromT: number) =>
-    database.transaction(async (sql) => {
+    liveBacklog.add(async (sql) => {
       await sql.run(
         `INSERT INTO live_points (flight_id, seq, t, lat, lon, alt)
          SELECT ?1, (SELECT ${LAST_SEQ} FROM live_sessions WHERE flight_id = ?1)
@@ -111,8 +116,9 @@ export const liveQueueRepository = {
   markOpened: (id: FlightId, visibility: Visibility, token: string) =>
     update(id, "opened_as = ?, token = ?", [visibility, token]),
 
+  /** If a kill loses this, the points are only sent again, under the same numbers. */
   markSent: (id: FlightId, seq: number) =>
-    database.transaction(async (sql) => {
+    liveBacklog.add(async (sql) => {
       await sql.run("UPDATE live_sessions SET sent_seq = ? WHERE flight_id = ?", [seq, id]);
       await sql.run("DELETE FROM live_points WHERE flight_id = ? AND seq <= ?", [id, seq]);
     }),

@@ -5,6 +5,7 @@ import type { TrackerState } from "@packages/domain/tracker/tracker";
 import type { User } from "@packages/types/account";
 
 import { watchChanges } from "@/db/changes";
+import { createTurns } from "@/db/turns";
 import {
   LIVE_SESSIONS,
   type LiveSession,
@@ -18,7 +19,7 @@ const MOST_DOUBTED_FIXES = 10;
 
 /** Turns the fixes of the open recording into the stored queue. It can be rebuilt at any time. */
 export function createLiveFeed() {
-  let lastJob: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
   let cached: { flightId: string; session: LiveSession | null } | null = null;
   // Held points may be left from before a restart.
   let mayHoldPoints = true;
@@ -29,10 +30,11 @@ export function createLiveFeed() {
     cached = null;
   });
 
-  function inTurn(job: () => Promise<FeedStatus>): Promise<FeedStatus> {
-    const result = lastJob.then(job);
-    lastJob = result.catch(() => {});
-    return result;
+  /** The write is awaited outside the turn, so that fixes which come together share it. */
+  async function stored(job: () => Promise<FeedStatus>): Promise<FeedStatus> {
+    const status = await inTurn(job);
+    await queue.flush();
+    return status;
   }
 
   async function sessionOf({ id }: Flight): Promise<LiveSession | null> {
@@ -59,11 +61,11 @@ export function createLiveFeed() {
     const hold = holdName(moment.tracker);
     const held = hold !== null && hold !== session.liftedHold;
     if (mayHoldPoints && !held) {
-      await queue.release(session.flightId, hold === null ? releaseFromT(moment.tracker) : 0);
+      queue.release(session.flightId, hold === null ? releaseFromT(moment.tracker) : 0);
     }
     mayHoldPoints = held;
     for (const { t, lat, lon, gnssAlt } of fixes) {
-      await queue.add(session.flightId, { t, lat, lon, alt: gnssAlt }, held);
+      queue.add(session.flightId, { t, lat, lon, alt: gnssAlt }, held);
     }
     return held ? "held" : "on";
   }
@@ -84,20 +86,20 @@ export function createLiveFeed() {
     /** With no fix, only a changed setting takes effect. */
     advance(moment: Moment, fix?: Fix) {
       const fixes = fix ? believed(fix, moment.tracker) : [];
-      return inTurn(() => step(moment, fixes));
+      return stored(() => step(moment, fixes));
     },
 
     liftHold: (moment: Moment) =>
-      inTurn(async () => {
+      stored(async () => {
         const hold = holdName(moment.tracker);
         if (hold) await queue.liftHold(moment.flight.id, hold);
         return step(moment, []);
       }),
 
     closeAllBut: (flight: Flight | null) =>
-      inTurn(() => queue.closeAllBut(flight?.id ?? null).then(() => "off")),
+      stored(() => queue.closeAllBut(flight?.id ?? null).then(() => "off")),
 
     /** Resolves when everything given so far is in the queue. */
-    settled: () => lastJob,
+    settled: () => inTurn(() => {}).then(queue.flush),
   };
 }

@@ -123,6 +123,22 @@ describe("the live queue", () => {
     );
   });
 
+  it("keeps the points that a full disk refuses, and sends a backlog in growing calls", async () => {
+    const { fixes, fly, moment, onServer } = flightOf([{ ...GLIDE, sec: 199 }]);
+    const feed = createLiveFeed();
+    await fly(feed, 0, 10);
+    const full = vi.spyOn(phone, "runAsync").mockRejectedValue(new Error("disk is full"));
+    await expect(feed.advance(moment(10), fixes[10])).rejects.toThrow("full");
+    full.mockRestore();
+    await fly(feed, 11);
+    const post = vi.spyOn(api, "post");
+    await sendPositions(credentials);
+    expect(post.mock.calls.slice(0, 3).map(([, { points }]) => points.length)).toEqual([
+      25, 50, 100,
+    ]);
+    expect(timesOf((await onServer()).points)).toEqual(timesOf(fixes));
+  });
+
   it("holds after landing, publishes all when flight shows again, and never the way home", async () => {
     const legs = [GLIDE, STAND, THERMAL, STAND, { sec: 200, kmh: 90 }];
     const { fixes, fly, onServer } = flightOf(legs);

@@ -7,13 +7,19 @@ import { actingAs, type Credentials } from "@/api/credentials";
 import { isFinalRefusal, statusOf } from "@/api/refusal";
 import { type LiveSession, liveQueueRepository as queue } from "@/repositories/liveQueueRepository";
 
-const POINTS_IN_CALL = 500;
+/** A backlog starts small and doubles, so that a weak link still gets a call through in time. */
+const POINTS_IN_FIRST_CALL = 25;
+const MOST_POINTS_IN_CALL = 800;
 
 const openedSchema = z.object({ token: z.string() });
 const storedMediaSchema = z.object({ mediaUrl: mediaUrlSchema });
 
 /** Makes one call for the session. Resolves to false when it has nothing more to say. */
-async function sendNext(session: LiveSession, credentials: Credentials): Promise<boolean> {
+async function sendNext(
+  session: LiveSession,
+  credentials: Credentials,
+  most: number,
+): Promise<boolean> {
   const { flightId, visibility } = session;
   const options = { ...actingAs(credentials), ...ONE_TRY };
 
@@ -24,7 +30,7 @@ async function sendNext(session: LiveSession, credentials: Credentials): Promise
     return true;
   }
 
-  const unsent = await queue.unsent(session, POINTS_IN_CALL);
+  const unsent = await queue.unsent(session, most);
   const last = unsent.at(-1);
   if (last) {
     const points = unsent.map((point) => ({
@@ -36,9 +42,9 @@ async function sendNext(session: LiveSession, credentials: Credentials): Promise
     const { accepted, duplicates } = receiptSchema.parse(data);
     const stored = new Set([...accepted, ...duplicates]);
     if (!unsent.every(({ seq }) => stored.has(seq))) throw new Error("Points went unacknowledged.");
-    await queue.markSent(flightId, last.seq);
+    queue.markSent(flightId, last.seq);
     // Fixes that came during the call wait for their turn, or a slow link would never rest.
-    return unsent.length === POINTS_IN_CALL || session.state === "closed";
+    return unsent.length === most || session.state !== "open";
   }
 
   if (session.state === "closed") {
@@ -50,13 +56,17 @@ async function sendNext(session: LiveSession, credentials: Credentials): Promise
 
 /** Empties the account's queue, oldest seq first. Rejects when it is worth trying again. */
 export async function sendPositions(credentials: Credentials) {
+  await queue.flush();
   const sessions = await queue.unfinished(credentials.userId);
   let refused = false;
   for (const first of sessions) {
     try {
       // Read afresh for each call, so that a switch to private goes before the next points.
       let session: LiveSession | null = first;
-      while (session && (await sendNext(session, credentials))) {
+      let most = POINTS_IN_FIRST_CALL;
+      while (session && (await sendNext(session, credentials, most))) {
+        most = Math.min(2 * most, MOST_POINTS_IN_CALL);
+        await queue.flush();
         session = await queue.session(first.flightId);
       }
     } catch (error) {
