@@ -5,6 +5,9 @@ import { taskIds } from "@/testIds/tasks";
 import { Text } from "../common/Text";
 import { useFinalGlide } from "./useFinalGlide";
 
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1, adjustsFontSizeToFit: true };
+
+/** Lies over the start of the status bar, where it hides no tile and moves none as it comes and goes. */
 export function FinalGlideBanner() {
   const { t } = useTranslation("tasks");
   const { reaches, flying, text, basis } = useFinalGlide();
@@ -13,12 +16,14 @@ export function FinalGlideBanner() {
     <View
       pointerEvents="none"
       testID={taskIds.finalGlideBanner}
-      className="max-w-full self-start rounded-xl border-2 border-good bg-goodSoft px-3 py-1"
+      className="absolute top-0 left-1.5 h-11 max-w-[96%] justify-center rounded-xl border-2 border-good bg-goodSoft px-2"
     >
-      <Text tabular variant="strong" className="font-bold text-good text-lg leading-6">
+      <Text {...ONE_LINE} tabular className="font-bold text-good text-lg leading-5">
         {t("onFinalGlide", { margin: text })}
       </Text>
-      <Text variant="label">{basis}</Text>
+      <Text {...ONE_LINE} variant="label">
+        {basis}
+      </Text>
     </View>
   );
 }
