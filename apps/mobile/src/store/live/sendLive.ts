@@ -65,7 +65,7 @@ export async function sendPositions(credentials: Credentials) {
       let session: LiveSession | null = first;
       let most = POINTS_IN_FIRST_CALL;
       while (session && (await sendNext(session, credentials, most))) {
-        most = Math.min(2 * most, MOST_POINTS_IN_CALL);
+        if (session.openedAs === session.visibility) most = Math.min(2 * most, MOST_POINTS_IN_CALL);
         await queue.flush();
         session = await queue.session(first.flightId);
       }
