@@ -51,6 +51,8 @@ export type FlightEvent =
   | { type: "landing"; t: number; point: TrackPoint; groundTravel: boolean }
   | { type: "midAirStart"; t: number }
   | { type: "groundTravel"; t: number }
+  /** The segment that began at `t` is high over known terrain. It counts once stored as a mark. */
+  | { type: "aloft"; t: number }
   | { type: "autoEnd"; t: number }
   | { type: "circlingStart" | "circlingEnd"; t: number }
   | { type: "windMeasured"; t: number; measurement: WindMeasurement }

@@ -1,5 +1,6 @@
 import { HOUR_MS, SECOND_MS } from "../time/durations";
 import type { EventLog, FlightDraft, FlightEvent, Terrain } from "./flightState";
+import { aboveGroundM, judgeProgress, judgeStart, judgeStop } from "./groundTravel";
 import { climbBetween, speedBetween, type TrackPoint } from "./recent";
 import { landingPoint, takeoffPoint } from "./runs";
 import {
@@ -10,7 +11,6 @@ import {
   withSegments,
 } from "./segments";
 import { NO_TOTALS, tallyTo } from "./totals";
-import { NO_SIGNS, showsHeight, showsVehicle, stepTravelSigns } from "./travelSigns";
 
 const AUTO_END_MS = 2 * HOUR_MS;
 const FROM_THE_START_MS = 2 * SECOND_MS;
@@ -31,7 +31,7 @@ export function stepPhase(
     else {
       const speedMs = creditedSpeed(flight, point);
       flight.tally = tallyTo(flight.tally, open.launch, point, flight.vario.climbMs, speedMs);
-      if (open.shown !== "flight") judgeSegment(flight, open, point, events, terrain);
+      if (open.shown !== "flight") judgeProgress(flight, open, point, events, terrain);
     }
   } else {
     const launch = takeoffPoint(flight);
@@ -70,13 +70,12 @@ function takeOff(
     mark: "auto",
     totals: NO_TOTALS,
   };
-  // The halt that split a drive in two was a stop as well.
-  flight.travelSigns = { ...NO_SIGNS, stopped: previous !== undefined && isGroundTravel(previous) };
   flight.tally = [...flight.recent, point]
     .filter(({ t }) => t >= launch.t)
     .reduce((tally, each) => tallyTo(tally, launch, each, null, null), NO_TOTALS);
   flight.phase = { ...withSegments(phase, [...phase.segments, segment]), autoEnded: false };
   events.push({ type: "takeoff", t: launch.t, point: launch });
+  if (previous) judgeStart(flight, previous, events);
 
   if (Math.abs(launch.t - (phase.firstFixT ?? 0)) > FROM_THE_START_MS) return;
   const heightM = aboveGroundM(launch, terrain);
@@ -93,6 +92,7 @@ function land(
   landing: TrackPoint,
   events: EventLog<FlightEvent>,
 ): void {
+  judgeStop(flight, events);
   const totals = tallyTo(flight.tally, open.launch, landing, null, null);
   flight.phase = changeSegment(flight.phase, open, { landing, totals });
   flight.tally = NO_TOTALS;
@@ -100,30 +100,6 @@ function land(
     type: "landing",
     t: landing.t,
     point: landing,
-    groundTravel: isGroundTravel(open),
+    groundTravel: isGroundTravel(flight.phase.segments.at(-1) ?? open),
   });
-}
-
-function judgeSegment(
-  flight: FlightDraft,
-  open: Segment,
-  point: TrackPoint,
-  events: EventLog<FlightEvent>,
-  terrain: Terrain,
-): void {
-  const heightM = aboveGroundM(point, terrain);
-  const signs = stepTravelSigns(flight.travelSigns, flight, flight.vario.averageMs, heightM);
-  flight.travelSigns = signs;
-  const circled = flight.wind !== null && flight.wind.t > open.launch.t;
-  if (circled || showsHeight(signs)) {
-    flight.phase = changeSegment(flight.phase, open, { shown: "flight" });
-  } else if (open.shown === "nothing" && showsVehicle(signs, flight.kind !== "session")) {
-    flight.phase = changeSegment(flight.phase, open, { shown: "vehicle" });
-    if (open.mark === "auto") events.push({ type: "groundTravel", t: open.launch.t });
-  }
-}
-
-function aboveGroundM({ lat, lon, gnssAlt }: TrackPoint, terrain: Terrain): number | null {
-  const groundM = terrain.groundAltM?.(lat, lon) ?? null;
-  return groundM === null || gnssAlt === null ? null : gnssAlt - groundM;
 }

@@ -21,7 +21,8 @@ const DEPTH_MS = 30 * SECOND_MS;
 const SPACING_MS = 600;
 /** Timestamps jitter, so an interval this much short still counts as whole. */
 export const JITTER_MS = 400;
-const STEADY_RANGE_M = { baro: 5, gnss: 10 };
+/** What the reading wanders by at rest. */
+export const STEADY_RANGE_M = { baro: 5, gnss: 10 };
 
 export function remember(recent: Recent, point: TrackPoint): Recent {
   const newest = recent[recent.length - 1];

@@ -12,6 +12,8 @@ export const segmentMarkSchema = z.object({
   takeoffT: z.number(),
   /** "auto" undoes the pilot's mark. */
   mark: z.enum(["flight", "groundTravel", "auto"]),
+  /** Not the pilot's word but the recorder's, stored because terrain is not there in every run. */
+  byTerrain: z.boolean().optional(),
 });
 type SegmentMark = z.infer<typeof segmentMarkSchema>;
 
@@ -87,9 +89,11 @@ export function changeSegment(phase: Phase, target: Segment, change: Partial<Seg
   return withSegments(phase, segments);
 }
 
-export function markSegment(phase: Phase, { takeoffT, mark }: SegmentMark): Phase {
+export function markSegment(phase: Phase, { takeoffT, mark, byTerrain }: SegmentMark): Phase {
   const target = phase.segments.filter(({ launch }) => launch.t <= takeoffT + MARK_SLACK_MS).at(-1);
-  return target ? changeSegment(phase, target, { mark }) : phase;
+  // An upload has the mark of a drive but not its fixes, and the flight before is not meant.
+  if (!target || takeoffT > (target.landing?.t ?? takeoffT)) return phase;
+  return changeSegment(phase, target, byTerrain ? { shown: "flight" } : { mark });
 }
 
 export function recordingTotals(phase: Phase, tally: Totals): Totals {

@@ -8,7 +8,7 @@ import { isGroundTravel } from "./segments";
 import type { AltitudeRange, Summary } from "./summarySchema";
 import type { TrackerState } from "./tracker";
 
-const BEFORE_TAKEOFF_MS = MINUTE_MS;
+export const BEFORE_TAKEOFF_MS = MINUTE_MS;
 const FIXES_AFTER_LANDING = 20;
 
 export function summarise(

@@ -1,12 +1,14 @@
 import { cleanAltitudes } from "../altitude/columns";
+import type { TimeSpan } from "../replay/timeline";
 import { runToEnd } from "../time/slices";
 import type { Fix } from "../track/fix";
 import type { RecordingKind } from "../track/recordingKind";
 import { keptFixes } from "./keptFixes";
 import type { StoredSample } from "./samples";
-import { summarise } from "./summarise";
+import { BEFORE_TAKEOFF_MS, summarise } from "./summarise";
 import type { Summary } from "./summarySchema";
 import {
+  concludeTracker,
   initialTracker,
   stepTracker,
   type TrackerEnvironment,
@@ -60,6 +62,7 @@ export function* trackInSlices(
     yield from / samples.length;
     state = trackSlice(state, samples, from, options);
   }
+  state = concludeTracker(state);
   const startedT = samples.find((sample) => sample.kind === "startNow")?.t;
   return { fixes, samples, state, summary: summarise(state, fixes, sources, startedT) };
 }
@@ -97,15 +100,33 @@ function withInputs(
   return samples;
 }
 
+/** Each journey by road between two flights, with its halts: one of them may be at home. */
+function journeysOf(segments: Summary["segments"], onFoot: boolean): TimeSpan[] {
+  const journeys: TimeSpan[] = [];
+  let start: number | null = null;
+  let parkedT = 0;
+  for (const { groundTravel, takeoffT, landingT } of segments) {
+    if (groundTravel) {
+      start ??= takeoffT;
+      parkedT = landingT;
+    } else if (start !== null) {
+      const leadInT = onFoot ? parkedT : takeoffT - BEFORE_TAKEOFF_MS - 1;
+      journeys.push({ start, end: Math.max(parkedT, leadInT) });
+      start = null;
+    }
+  }
+  return start === null ? journeys : [...journeys, { start, end: Number.POSITIVE_INFINITY }];
+}
+
 /** The fixes that leave the phone in an export or upload: no waiting, no ground travel. */
-export function sharedFixes({ fixes, summary }: TrackedRecording): Fix[] {
+export function sharedFixes({ fixes, summary, state }: TrackedRecording): Fix[] {
   const { span, segments } = summary;
   if (!span) return [];
-  const drives = segments.filter((segment) => segment.groundTravel);
+  const journeys = journeysOf(segments, state.kind === "hikefly");
   return fixes.filter(
     ({ t }) =>
       t >= span.startT &&
       t <= span.exportEndT &&
-      !drives.some((drive) => t > drive.takeoffT && t <= drive.landingT),
+      !journeys.some(({ start, end }) => t > start && t <= end),
   );
 }

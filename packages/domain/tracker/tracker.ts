@@ -12,6 +12,7 @@ import { stepBarometer } from "./barometer";
 import { advanceFlight, initialFlight } from "./flight";
 import type { FlightEvent, FlightState } from "./flightState";
 import { stepGate } from "./gate";
+import { judgeStop } from "./groundTravel";
 import type { Sample } from "./samples";
 import { markSegment, recordingTotals } from "./segments";
 
@@ -63,6 +64,14 @@ export function stepTracker(
       next.course = stepCourse(state.course, state, sample, events);
   }
   return { state: next, events };
+}
+
+/** The state of a recording that has ended, perhaps at the pilot's door with the engine running. */
+export function concludeTracker(state: TrackerState): TrackerState {
+  const next = draftOf(state);
+  judgeStop(next, []);
+  next.totals = recordingTotals(next.phase, next.tally);
+  return next;
 }
 
 function advance(next: Draft, passed: Fix, events: TrackerEvent[], env: TrackerEnvironment): void {

@@ -27,7 +27,13 @@ async function loadReplay(flightId: string): Promise<Replay | null> {
   const fixes = samples.filter((sample) => sample.kind === "fix");
   // Damaged airspace or terrain must not keep a flight from opening.
   const env = await loadHazardEnvironment(fixes).catch(() => undefined);
-  return runInSlices(openReplay(samples, flight.kind, { env }), framePause());
+  const replay = await runInSlices(openReplay(samples, flight.kind, { env }), framePause());
+  // An earlier release may have judged a drive otherwise, and the logbook must agree with this.
+  const airtime = flight.summary?.stats.airtime;
+  if (airtime !== undefined && airtime !== replay.recording.summary.stats.airtime) {
+    flightRepository.summarise(flight).catch(console.error);
+  }
+  return replay;
 }
 
 export function useReplayPage() {

@@ -1,7 +1,7 @@
-import { buffers, eventChannel } from "redux-saga";
 import { call, select, take, takeEvery } from "typed-redux-saga";
 
-import { announceChange, watchChanges } from "@/db/changes";
+import { changeChannel } from "@/db/changeChannel";
+import { announceChange } from "@/db/changes";
 import { database } from "@/db/database";
 import { FLIGHTS } from "@/repositories/flightRepository";
 import { LOGBOOK, logbookRepository } from "@/repositories/logbookRepository";
@@ -9,6 +9,7 @@ import { gliderNamePreference } from "@/store/preferences/appPreferences";
 import { recordingClosed } from "@/store/recording/recordingSlice";
 import { batchAnnouncer } from "./batchAnnouncer";
 import { logbookSlice } from "./logbookSlice";
+import { noteHeight } from "./noteHeight";
 import { scoreOf } from "./scoring";
 
 /** A recording needs the processor and the battery, and an import should finish first. */
@@ -26,10 +27,7 @@ function* scoreUnscored() {
 }
 
 function* keepScores() {
-  const changes = eventChannel<true>(
-    (emit) => watchChanges(FLIGHTS, () => emit(true)),
-    buffers.sliding(1),
-  );
+  const changes = changeChannel(FLIGHTS);
   try {
     for (;;) {
       while (yield* select(isBusy)) yield* take("*");
@@ -52,4 +50,4 @@ function* noteGliders() {
 }
 
 export const logbookReducers = { logbook: logbookSlice.reducer };
-export const logbookSagas = [keepScores, noteGliders];
+export const logbookSagas = [keepScores, noteGliders, noteHeight];

@@ -4,14 +4,17 @@ import { writeIgc } from "@packages/domain/igc/writeIgc";
 import { createZipWriter } from "@packages/domain/logbook/zipWriter";
 import { SCRIPT_START_T, scriptedTrack } from "@packages/domain/testing/scriptedTrack";
 import { DAY_MS } from "@packages/domain/time/durations";
+import { runSaga, stdChannel } from "redux-saga";
 import { beforeEach, expect, test, vi } from "vitest";
 
 import { database } from "@/db/database";
 import { flightRepository } from "@/repositories/flightRepository";
 import { logbookRepository } from "@/repositories/logbookRepository";
+import { inputGiven, sampleTracked } from "@/store/recording/recordingSlice";
 import { openTestDatabase } from "@/testing/testDatabase";
 import { flightAsIgc } from "./flightFiles";
 import { importFiles } from "./importFiles";
+import { noteHeight } from "./noteHeight";
 import { scoreOf } from "./scoring";
 import { writeArchive } from "./writeArchive";
 
@@ -179,5 +182,15 @@ test("the list needs neither fixes nor files", async () => {
   expect(entries.map(({ score }) => score.points)).toEqual([
     expect.closeTo(2, 1),
     expect.closeTo(2, 1),
+  ]);
+});
+
+test("height over terrain is handed to the recorder, to be stored", () => {
+  const [channel, dispatch] = [stdChannel(), vi.fn()];
+  runSaga({ channel, dispatch }, noteHeight);
+  channel.put(sampleTracked({ events: [{ type: "takeoff", t: 5 }] }));
+  channel.put(sampleTracked({ events: [{ type: "aloft", t: 5 }] }));
+  expect(dispatch.mock.calls).toMatchObject([
+    [inputGiven({ kind: "segmentMark", takeoffT: 5, mark: "flight", byTerrain: true })],
   ]);
 });
