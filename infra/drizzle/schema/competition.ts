@@ -1,4 +1,5 @@
 import type { CompetitionId, DraftId } from "@packages/domain/competition/ids";
+import type { Performance } from "@packages/domain/scoring/performance";
 import type { ScoringRules } from "@packages/domain/scoring/rules";
 import type { Task, TaskId } from "@packages/domain/task/task";
 import type { Draft } from "@packages/types/messenger";
@@ -38,6 +39,7 @@ export const members = pgTable(
     competitionId: competitionColumn(),
     userId: ownerColumn(),
     organiser: boolean().notNull().default(false),
+    joinedAt: instant("joined_at").notNull().defaultNow(),
   },
   (table) => [
     primaryKey({ columns: [table.competitionId, table.userId] }),
@@ -56,14 +58,31 @@ export const competitionTasks = pgTable(
   (table) => [index("competition_tasks_competition").on(table.competitionId)],
 );
 
+const taskColumn = () =>
+  uuid("task_id")
+    .$type<TaskId>()
+    .notNull()
+    .references(() => competitionTasks.id, { onDelete: "cascade" });
+
+/** Each pilot's recordings as last judged. */
+export const performances = pgTable(
+  "competition_performances",
+  {
+    taskId: taskColumn(),
+    userId: ownerColumn(),
+    /** A hash of the task and the recordings that were judged. */
+    basis: text().notNull(),
+    /** Null when none of them was made with this task. */
+    performance: json().$type<Performance>(),
+  },
+  (table) => [primaryKey({ columns: [table.taskId, table.userId] })],
+);
+
 /** Pilots who flew a task and have no fixes to show for it. */
 export const tracklessPilots = pgTable(
   "competition_trackless_pilots",
   {
-    taskId: uuid("task_id")
-      .$type<TaskId>()
-      .notNull()
-      .references(() => competitionTasks.id, { onDelete: "cascade" }),
+    taskId: taskColumn(),
     userId: ownerColumn(),
   },
   (table) => [primaryKey({ columns: [table.taskId, table.userId] })],

@@ -8,10 +8,9 @@ import {
   primaryKey,
   smallint,
   text,
-  timestamp,
 } from "drizzle-orm/pg-core";
 
-const instant = (name: string) => timestamp(name, { withTimezone: true });
+import { instant } from "./columns";
 
 export const windStations = pgTable("wind_stations", {
   id: text().$type<StationId>().primaryKey(),

@@ -8,6 +8,7 @@ import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import type { Db } from "../../infra/database";
 import { randomToken } from "../../infra/randomToken";
 import { notSignedIn, type UserRow } from "../../middleware/auth";
+import { announceAccount } from "../competition/changes";
 
 export type UserRepository = ReturnType<typeof createUserRepository>;
 
@@ -44,6 +45,10 @@ export function createUserRepository(db: Db) {
     renewLink: (id: UserId) => update(id, { privateToken: randomToken() }),
 
     /** Everything that the user owns goes by cascade. */
-    remove: (id: UserId) => db.delete(users).where(eq(users.id, id)),
+    remove: (id: UserId) =>
+      db.transaction(async (tx) => {
+        await tx.delete(users).where(eq(users.id, id));
+        await announceAccount(tx, id);
+      }),
   };
 }

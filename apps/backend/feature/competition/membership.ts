@@ -7,7 +7,7 @@ import { HTTPException } from "hono/http-exception";
 import type { Db } from "../../infra/database";
 import { announce } from "./changes";
 
-export type Membership = typeof members.$inferSelect;
+export type Membership = Omit<typeof members.$inferSelect, "joinedAt">;
 
 export const isMember = (competitionId: CompetitionId, userId: UserId) =>
   and(eq(members.competitionId, competitionId), eq(members.userId, userId));

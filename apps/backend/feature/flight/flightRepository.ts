@@ -7,6 +7,7 @@ import type { FlightListQuery, ServerFlight, Sharing } from "@packages/types/fli
 import { and, desc, eq, ne, or } from "drizzle-orm";
 
 import type { Db } from "../../infra/database";
+import { announceAccount } from "../competition/changes";
 import { lockFlight } from "./lockFlight";
 import type { ReadUpload } from "./readUpload";
 
@@ -68,6 +69,7 @@ export function createFlightRepository(db: Db) {
         if (added) {
           const igcGzip = Buffer.from(file.igcGzip);
           await tx.insert(flightFiles).values({ ...file, igcGzip, flightId: added.id });
+          await announceAccount(tx, userId);
           return { isNew: true, row: await share(tx, added, flight) };
         }
         const same = or(eq(flights.id, flight.id), eq(flights.igcSha256, flight.igcSha256));

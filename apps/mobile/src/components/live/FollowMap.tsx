@@ -9,7 +9,7 @@ import type { MultiLineString } from "geojson";
 import Camera from "lucide-react-native/icons/camera";
 import Maximize from "lucide-react-native/icons/maximize";
 import Video from "lucide-react-native/icons/video";
-import { useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -20,7 +20,12 @@ import { GeoLayer } from "../map/GeoLayer";
 import { MapMarker } from "../map/MapMarker";
 import { MapView } from "../map/MapView";
 
-type Props = { track: FollowedTrack; last: LatLon; onPin: (pin: FollowedPoint) => void };
+type Props = {
+  track: FollowedTrack;
+  last: LatLon;
+  onPin: (pin: FollowedPoint) => void;
+  children?: ReactNode;
+};
 
 export const isClip = ({ mediaUrl }: FollowedPoint) => /\.(mp4|mov|webm)$/.test(mediaUrl ?? "");
 
@@ -32,7 +37,7 @@ function linesOf(lines: LatLon[][]): MultiLineString {
   };
 }
 
-export function FollowMap({ track, last, onPin }: Props) {
+export function FollowMap({ track, last, onPin, children }: Props) {
   const { t } = useTranslation("live");
   const colors = useColors();
   const flown = useMemo(() => linesOf(track.stretches), [track]);
@@ -94,6 +99,7 @@ export function FollowMap({ track, last, onPin }: Props) {
             </MapMarker>
           );
         })}
+        {children}
       </MapView>
       {pinnedCentre && (
         <IconButton

@@ -1,0 +1,33 @@
+import type { FollowedPoint, FollowedTrack } from "@packages/domain/live/followedTrack";
+import { SECOND_MS } from "@packages/domain/time/durations";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useFormat } from "@/hooks/useFormat";
+import { useNow } from "@/hooks/useNow";
+import { liveIds as ids } from "@/testIds/live";
+import { Stat } from "../common/Stat";
+import { Text } from "../common/Text";
+
+export function LastPosition({ track, last }: { track: FollowedTrack; last: FollowedPoint }) {
+  const { t } = useTranslation("live");
+  const format = useFormat();
+  const age = format.age(useNow(SECOND_MS) - last.t);
+  const { value, unit } = format.altitude(last.alt);
+  return (
+    <View className="w-full max-w-2xl gap-1.5 self-center px-3 py-2">
+      <View className="flex-row gap-2">
+        <Stat label={t("follow.age")} value={t("follow.ago", { age })} testID={ids.age} />
+        <Stat label={t("follow.altitude")} value={value} unit={unit} testID={ids.altitude} />
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-3 px-1">
+        <Text
+          selectable
+          tabular
+          variant="caption"
+        >{`${last.lat.toFixed(5)}, ${last.lon.toFixed(5)}`}</Text>
+        {track.stretches.length > 1 && <Text variant="caption">{t("follow.gaps")}</Text>}
+      </View>
+    </View>
+  );
+}
