@@ -24,7 +24,7 @@ type Manoeuvre = {
   readonly onGround?: boolean;
 };
 
-const LAUNCH = { lat: 46.6975, lon: 7.8235 };
+export const PRACTICE_LAUNCH = { lat: 46.6975, lon: 7.8235 };
 const LAUNCH_ALT_M = 1350;
 const WIND = { fromDeg: 250, speedMs: 3 };
 /** The day's pressure is high, so the pressure altitude reads low. */
@@ -35,7 +35,7 @@ const AROUND_THE_CYCLES_SEC = 260;
 
 /** A made-up pilot who stands, launches, thermals in wind, glides and lands: a fix a second. */
 export function practiceFlight(options: PracticeOptions): Fix[] {
-  const { start = LAUNCH, startT, seed = 1, durationSec = 720 } = options;
+  const { start = PRACTICE_LAUNCH, startT, seed = 1, durationSec = 720 } = options;
   const random = seededRandom(seed);
   const noise = (size: number) => (random() + random() - 1) * size;
   const fixes: Fix[] = [];

@@ -1,3 +1,4 @@
+import type { Scenery } from "@packages/domain/practice/exampleScene";
 import { createContext, useContext, useMemo } from "react";
 import { useStore } from "react-redux";
 
@@ -12,6 +13,8 @@ export type InstrumentSource = {
   /** Gives the same object until something changes. */
   read: () => Instruments;
   subscribe: (onChange: () => void) => () => void;
+  /** In a figure, tiles show this in place of what is stored or heard. */
+  scenery?: Scenery;
 };
 
 /** Without a provider, tiles show the open recording. */

@@ -5,6 +5,7 @@ import BatteryLow from "lucide-react-native/icons/battery-low";
 import BatteryMedium from "lucide-react-native/icons/battery-medium";
 import Satellite from "lucide-react-native/icons/satellite";
 import { type ReactNode, useEffect } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -19,6 +20,7 @@ import { cn } from "@/theme/cn";
 import { useColors } from "@/theme/theme";
 import { Text } from "../common/Text";
 import { LiveStatus } from "../live/LiveStatus";
+import { FinalGlideBanner } from "../tasks/FinalGlideBanner";
 
 const LOW_BATTERY = 0.2;
 const FULL_BATTERY = 0.8;
@@ -113,6 +115,9 @@ export function CockpitStatusBar({ middle }: { middle?: ReactNode }) {
       <Signal />
       <LiveStatus />
       <Battery />
+      <ErrorBoundary fallback={null}>
+        <FinalGlideBanner />
+      </ErrorBoundary>
     </View>
   );
 }

@@ -1,7 +1,9 @@
 import { useState } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 
 import { useAppSelector } from "@/store/hooks";
+import { FinalGlideBanner } from "../tasks/FinalGlideBanner";
 import { PageDots } from "./PageDots";
 import { Pager } from "./Pager";
 
@@ -15,6 +17,9 @@ export function LayoutPages() {
       <Pager {...paging} />
       <View className="flex-row">
         <PageDots {...paging} />
+        <ErrorBoundary fallback={null}>
+          <FinalGlideBanner />
+        </ErrorBoundary>
       </View>
     </View>
   );

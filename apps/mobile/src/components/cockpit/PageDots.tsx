@@ -7,6 +7,9 @@ import { cn } from "@/theme/cn";
 import { Text } from "../common/Text";
 import { useNames } from "./useNames";
 
+/** More would not fit beside the name on a small phone. */
+const MOST_DOTS = 10;
+
 type Props = { pages: Page[]; index: number; onTurn: (index: number) => void };
 
 /** Names the page in view. A press turns to the next, for those who cannot swipe. */
@@ -24,15 +27,19 @@ export function PageDots({ pages, index, onTurn }: Props) {
       <Text variant="label" numberOfLines={1} className="mr-1 shrink" testID={cockpitIds.pageName}>
         {page && pageName(page)}
       </Text>
-      {[...pages.keys()].map((at) => (
-        <View
-          key={at}
-          className={cn(
-            "h-2 w-2 rounded-full border border-accentInk",
-            at === index && "bg-accentInk",
-          )}
-        />
-      ))}
+      {pages.length > MOST_DOTS && (
+        <Text variant="label" className="text-accentInk">{`${index + 1}/${pages.length}`}</Text>
+      )}
+      {pages.length <= MOST_DOTS &&
+        [...pages.keys()].map((at) => (
+          <View
+            key={at}
+            className={cn(
+              "h-2 w-2 rounded-full border border-accentInk",
+              at === index && "bg-accentInk",
+            )}
+          />
+        ))}
     </Pressable>
   );
 }

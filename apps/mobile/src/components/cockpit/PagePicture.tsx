@@ -25,7 +25,7 @@ export function PagePicture({ page, width }: { page: Page; width: number }) {
       <View
         style={{ ...PHONE, padding: TILE_GAP, transformOrigin: "top left", transform: [{ scale }] }}
       >
-        <InstrumentSourceContext value={exampleSource()}>
+        <InstrumentSourceContext value={exampleSource(page)}>
           <TileGrid
             page={page}
             width={PHONE.width - 2 * TILE_GAP}

@@ -1,16 +1,11 @@
 import { memo, useMemo } from "react";
-import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 
 import { cockpitIds } from "@/testIds/cockpit";
-import { FinalGlideBanner } from "../tasks/FinalGlideBanner";
 import { PageContext, type PageSetting } from "./controls";
 import { rectOf } from "./geometry";
 import { TileView } from "./TileView";
 import type { Box } from "./tile/useTile";
-
-/** Tiles whose top edge a banner may cover without hiding a figure. */
-const DRAWINGS = ["map", "radar", "taskRadar", "sideView"];
 
 type Props = Box &
   PageSetting & {
@@ -21,7 +16,6 @@ type Props = Box &
 export const TileGrid = memo(function TileGrid(props: Props) {
   const { page, index, turnPage, width, height, shown = "live" } = props;
   const setting = useMemo(() => ({ page, index, turnPage }), [page, index, turnPage]);
-  const drawing = page.tiles.find(({ type, w }) => DRAWINGS.includes(type) && w > 1);
 
   return (
     <PageContext value={setting}>
@@ -45,13 +39,6 @@ export const TileGrid = memo(function TileGrid(props: Props) {
             </View>
           );
         })}
-        {drawing && shown === "live" && (
-          <View pointerEvents="box-none" className="absolute p-1.5" style={rectOf(drawing, props)}>
-            <ErrorBoundary fallback={null}>
-              <FinalGlideBanner />
-            </ErrorBoundary>
-          </View>
-        )}
       </View>
     </PageContext>
   );

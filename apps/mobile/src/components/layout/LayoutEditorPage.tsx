@@ -42,7 +42,7 @@ export function LayoutEditorPage() {
         />
       }
     >
-      <InstrumentSourceContext value={recording ? null : exampleSource()}>
+      <InstrumentSourceContext value={recording ? null : exampleSource(editing.page)}>
         <View className="flex-1" style={{ marginHorizontal: TILE_GAP }}>
           <Measured>{(grid) => focused && <EditableGrid editing={editing} grid={grid} />}</Measured>
         </View>

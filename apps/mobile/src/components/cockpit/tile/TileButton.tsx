@@ -40,7 +40,7 @@ export function TileButton(props: Props) {
       style={{ width, height }}
     >
       <Icon size={iconSize} color={colors[color]} />
-      <TileLabel wraps text={label} width={width - (low ? iconSize + 20 : 8)} />
+      <TileLabel wraps centred text={label} width={width - (low ? iconSize + 20 : 8)} />
     </Pressable>
   );
 }

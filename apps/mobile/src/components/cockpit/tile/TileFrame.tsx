@@ -6,7 +6,7 @@ import { cn } from "@/theme/cn";
 import { widthEms } from "./fitText";
 import { TileBodyContext, useTile } from "./useTile";
 
-const TONES = {
+export const TILE_TONES = {
   plain: "border-line bg-surface",
   good: "border-good bg-goodSoft",
   warning: "border-accent bg-accentSoft",
@@ -20,14 +20,17 @@ const LABEL_HEIGHT = 14;
 const FOOTER_FROM_HEIGHT = 72;
 /** A strip this low, as in landscape, has its label beside the value. */
 const BESIDE_BELOW_HEIGHT = 52;
+/** So has a higher one that is this many times as wide as high. */
+const BESIDE_FROM_ASPECT = 5;
 const LABEL_SHARE = 0.42;
+const WIDEST_LABEL = 220;
 
 type TileFrameProps = {
   label: string;
   /** A small line at the foot. In a low, wide tile it joins the label. */
   footer?: string;
   footerFromHeight?: number;
-  tone?: keyof typeof TONES;
+  tone?: keyof typeof TILE_TONES;
   /** The content fills the whole card, with the label over it: for a drawing. */
   bleed?: boolean;
   onPress?: () => void;
@@ -41,11 +44,14 @@ export function TileFrame(props: TileFrameProps) {
   const padX = width < 100 ? 6 : 10;
   const padY = height < FOOTER_FROM_HEIGHT ? 2 : 5;
   const inner = { width: width - 2 * (BORDER + padX), height: height - 2 * (BORDER + padY) };
-  const beside = !bleed && height < BESIDE_BELOW_HEIGHT && width > 2.5 * height;
+  const aspect = height < BESIDE_BELOW_HEIGHT ? 2.5 : BESIDE_FROM_ASPECT;
+  const beside = !bleed && width > aspect * height;
   const ownLine = beside || height >= (props.footerFromHeight ?? FOOTER_FROM_HEIGHT);
   const heading = footer && !ownLine && width > 150 ? `${label} · ${footer}` : label;
   const lines = footer && ownLine ? 2 : 1;
-  const labelWidth = beside ? Math.round(inner.width * LABEL_SHARE) : inner.width;
+  const labelWidth = beside
+    ? Math.min(WIDEST_LABEL, Math.round(inner.width * LABEL_SHARE))
+    : inner.width;
 
   const room = beside
     ? { width: inner.width - labelWidth - padX, height: inner.height }
@@ -57,7 +63,7 @@ export function TileFrame(props: TileFrameProps) {
   const frame = cn(
     "justify-between overflow-hidden rounded-xl border",
     beside && "flex-row items-center",
-    TONES[tone],
+    TILE_TONES[tone],
   );
   const style = { width, height, paddingHorizontal: padX, paddingVertical: padY };
   const foot = footer && ownLine ? <TileLabel text={footer} width={labelWidth} /> : null;
@@ -65,7 +71,11 @@ export function TileFrame(props: TileFrameProps) {
     <TileBodyContext value={body}>
       {bleed && <View className="absolute inset-0">{children}</View>}
       <View pointerEvents="none">
-        <TileLabel text={heading} width={labelWidth} />
+        <TileLabel
+          text={heading}
+          width={labelWidth}
+          wraps={beside && !foot && inner.height >= 2 * LABEL_HEIGHT - 2}
+        />
         {beside && foot}
       </View>
       {!bleed && <View style={body}>{children}</View>}
@@ -89,10 +99,10 @@ export function TileFrame(props: TileFrameProps) {
   );
 }
 
-type LabelProps = { text: string; width: number; wraps?: boolean };
+type LabelProps = { text: string; width: number; wraps?: boolean; centred?: boolean };
 
 /** Small capitals that shrink a little before they are cut. */
-export const TileLabel = memo(function TileLabel({ text, width, wraps }: LabelProps) {
+export const TileLabel = memo(function TileLabel({ text, width, wraps, centred }: LabelProps) {
   const unbroken = wraps ? text.toUpperCase().split(" ") : [text.toUpperCase()];
   const fitting = width / (Math.max(...unbroken.map(widthEms)) || 1);
   return (
@@ -105,7 +115,7 @@ export const TileLabel = memo(function TileLabel({ text, width, wraps }: LabelPr
         lineHeight: LABEL_HEIGHT,
         letterSpacing: fitting > LABEL_SIZE.max ? 0.3 : 0,
         maxWidth: width,
-        textAlign: wraps ? "center" : "left",
+        textAlign: centred ? "center" : "left",
       }}
     >
       {readyForCapitals(text)}
