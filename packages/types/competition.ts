@@ -31,7 +31,7 @@ export const competitionSchema = z.object({
   organiserIds: z.array(userIdSchema),
   /** Newest first. */
   tasks: z.array(taskSchema),
-  /** Rises whenever the tasks or the organisers change. */
+  /** Rises whenever the tasks, the organisers or the code change. */
   revision: z.int(),
   lastMessageId: z.int(),
 });
@@ -42,8 +42,12 @@ export const memberSchema = z.object({
   organiser: z.boolean(),
 });
 
+export const memberLiveSchema = z.object({ token: z.string().nullable() });
+
 export const resultListSchema = z.object({
   quality: z.number(),
+  /** Pilots whose tracks are still being judged. Until then they are missing, or as judged before. */
+  judging: z.int().default(0),
   results: z.array(
     z.object({
       rank: z.int(),

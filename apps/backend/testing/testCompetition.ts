@@ -1,10 +1,13 @@
+import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 
 import { writeIgc } from "@packages/domain/igc/writeIgc";
+import { type Task, taskIdSchema } from "@packages/domain/task/task";
+import { makeTask } from "@packages/domain/task/testing/tasks";
 import type { Fix } from "@packages/domain/track/fix";
 import type { RecordingKind } from "@packages/domain/track/recordingKind";
-import { competitionSchema } from "@packages/types/competition";
+import { competitionSchema, resultListSchema } from "@packages/types/competition";
 import { type ServerFrame, serverFrameSchema } from "@packages/types/messenger";
 import { WebSocket } from "ws";
 
@@ -17,6 +20,15 @@ export async function createCompetition(organiser: Pilot, pilots: Pilot[] = [], 
   const { id, code } = competitionSchema.parse(json);
   for (const pilot of pilots) await pilot.call("POST", "/competitions/join", { code });
   return { id, code, path: `/competitions/${id}` };
+}
+
+export async function publishTask(organiser: Pilot, path: string, changes: Partial<Task> = {}) {
+  const task = makeTask({ id: taskIdSchema.parse(randomUUID()), anyDay: false, ...changes });
+  assert.equal((await organiser.call("POST", `${path}/tasks`, task)).status, 201);
+  const taskPath = `${path}/tasks/${task.id}`;
+  const results = async () =>
+    resultListSchema.parse((await organiser.call("GET", `${taskPath}/results`)).json).results;
+  return { task, taskPath, results };
 }
 
 export const textDraft = (body: string, fields = {}) => ({

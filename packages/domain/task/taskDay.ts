@@ -36,6 +36,12 @@ export function taskOnDayOf(task: Task, t: number): Task {
   };
 }
 
+/** Whether the task's times, if it has any, are those of the day of `t`. */
+export function isDatedFor(task: Task, t: number): boolean {
+  const movable = { ...task, anyDay: true };
+  return taskOnDayOf(movable, t) === movable;
+}
+
 /** Dates times of day, counted from `midnight`. One before the first gate is on the next day. */
 export function datedTimes(
   midnight: number,

@@ -1,16 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { readTask } from "@packages/domain/task/readTask";
 import { isoTime } from "@packages/domain/task/taskDay";
-import { makeTask, NOON, ORIGIN, turnpointAt } from "@packages/domain/task/testing/tasks";
-import { hasSamples, readSample } from "@packages/domain/testing/samples";
-import { scriptedTrack } from "@packages/domain/testing/scriptedTrack";
-import { DAY_MS } from "@packages/domain/time/durations";
-import { resultListSchema } from "@packages/types/competition";
+import { NOON } from "@packages/domain/task/testing/tasks";
 import { afterAll, describe, expect, it } from "vitest";
 
 import { PASSWORD, startTestApi } from "../../testing/testApi";
-import { createCompetition, textDraft, trackUpload } from "../../testing/testCompetition";
+import { createCompetition, publishTask, textDraft } from "../../testing/testCompetition";
 
 const api = await startTestApi();
 afterAll(api.close);
@@ -18,23 +13,7 @@ const [director, a, b, c] = await Promise.all(
   ["Director", "Pilot A", "Pilot B", "Pilot C"].map((name) => api.register(name)),
 );
 
-const rules = {
-  wing: "paraglider",
-  nominalDistanceKm: 4,
-  minimumDistanceKm: 1,
-  nominalTimeHours: 0.1,
-};
-const track = (legs, startT = NOON) => scriptedTrack(legs, { start: ORIGIN, startT });
-const east = (sec, kmh = 36) => ({ sec, kmh });
-
-async function publish(path, changes = {}) {
-  const task = makeTask({ id: randomUUID(), anyDay: false, ...changes });
-  expect((await director.call("POST", `${path}/tasks`, task)).status).toBe(201);
-  const taskPath = `${path}/tasks/${task.id}`;
-  const results = async () =>
-    resultListSchema.parse((await director.call("GET", `${taskPath}/results`)).json).results;
-  return { task, taskPath, results };
-}
+const publish = (path, changes) => publishTask(director, path, changes);
 
 describe("membership", () => {
   it("creates once, joins by a typed code or a link, and never loses its last organiser", async () => {
@@ -68,7 +47,9 @@ describe("membership", () => {
       [["GET", `${path}/members`], 200],
       [["GET", `${path}/messages`], 200],
       [["GET", `${taskPath}/results`], 200],
+      [["GET", `${path}/members/${director.user.id}/live`], 200],
       [["PUT", `${path}/organisers/${a.user.id}`], 403],
+      [["DELETE", `${path}/members/${a.user.id}`], 403],
       [["POST", `${path}/tasks`, { ...task, name: "Changed" }], 403],
       [["DELETE", taskPath], 403],
       [["PUT", `${taskPath}/trackless/${director.user.id}`], 403],
@@ -104,6 +85,37 @@ describe("membership", () => {
     expect((await director.call("GET", path)).json).toEqual(before);
   });
 
+  it("removes a pilot, whom the old code does not let back in", async () => {
+    const { code, path } = await createCompetition(director, [a, b]);
+    const remove = async ({ user }) =>
+      (await director.call("DELETE", `${path}/members/${user.id}`)).status;
+    expect([await remove(director), await remove(c), await remove(a)]).toEqual([409, 404, 204]);
+    expect((await a.call("GET", `${path}/messages`)).status).toBe(404);
+    expect((await a.call("POST", "/competitions/join", { code })).status).toBe(404);
+    const renewed = (await b.call("GET", path)).json;
+    expect((await a.call("POST", "/competitions/join", renewed)).status).toBe(200);
+  });
+
+  it("passes to the longest-standing member when the only organiser deletes their account", async () => {
+    const leaver = await api.register();
+    const { path } = await createCompetition(leaver, [b, a]);
+    await leaver.call("DELETE", "/account", { password: PASSWORD });
+    const organisers = async () => (await a.call("GET", path)).json.organiserIds;
+    await expect.poll(organisers, { timeout: 20_000 }).toEqual([b.user.id]);
+  });
+
+  it("gives the link of a member's live flight only when it is public", async () => {
+    const { path } = await createCompetition(director, [a]);
+    const open = (pilot, visibility) => pilot.call("PUT", `/live/${randomUUID()}`, { visibility });
+    const linkOf = async ({ user }) =>
+      (await director.call("GET", `${path}/members/${user.id}/live`)).json;
+    await open(a, "private");
+    await open(b, "public");
+    expect([await linkOf(a), await linkOf(b)]).toEqual([{ token: null }, { token: null }]);
+    const { token } = (await open(a, "public")).json;
+    expect(await linkOf(a)).toEqual({ token });
+  });
+
   it("stops the guessing of codes", async () => {
     const guess = async () =>
       (await c.call("POST", "/competitions/join", { code: "22222222" })).status;
@@ -122,85 +134,5 @@ describe("membership", () => {
     expect(await results()).toEqual([]);
     expect((await director.call("GET", `${path}/messages`)).json).toEqual([]);
     expect((await director.call("GET", `${path}/members`)).json).toHaveLength(1);
-  });
-});
-
-describe("results", { timeout: 60_000 }, () => {
-  it("ranks a race, gives the minimum without fixes, and scores again after a reopening", async () => {
-    const outsider = await api.register("Outsider");
-    const { path } = await createCompetition(director, [a, b], { rules });
-    const { task, taskPath, results } = await publish(path, { deadline: isoTime(NOON + 700_000) });
-    const upload = (pilot, ...flown) =>
-      pilot.call("POST", "/flights", trackUpload(track(...flown), { taskId: task.id }));
-    await upload(a, [east(650)]);
-    await upload(b, [east(850, 27)]);
-    await upload(outsider, [east(500, 50)]);
-    await upload(director, [east(500, 50)], NOON + DAY_MS);
-    expect((await results()).map(({ pilot }) => pilot)).toEqual(["Pilot A", "Pilot B"]);
-
-    await director.call("PUT", `${taskPath}/trackless/${director.user.id}`);
-    expect(await results()).toMatchObject([
-      { rank: 1, inGoal: true },
-      { rank: 2, inGoal: false, late: true },
-      { rank: 3, pilot: "Director", distanceKm: 1 },
-    ]);
-
-    const reopen = (t) =>
-      director.call(
-        "POST",
-        `${path}/messages`,
-        textDraft("", { kind: "taskReopen", payload: { taskId: task.id, deadline: isoTime(t) } }),
-      );
-    expect((await reopen(NOON - 1000)).status).toBe(400);
-    await reopen(NOON + 900_000);
-    expect((await results())[1]).toMatchObject({ pilot: "Pilot B", inGoal: true, late: false });
-  });
-
-  it("counts a hike-and-fly board only for the pilot who confirmed it", async () => {
-    const { path } = await createCompetition(director, [a, b], { rules });
-    const turnpoints = [
-      turnpointAt(0, 0, { role: "launch" }),
-      turnpointAt(1500, 0, { kind: "landSign", radius: 100 }),
-      turnpointAt(3000, 0),
-    ];
-    const { task, results } = await publish(path, { type: "hikefly", turnpoints });
-    const fixes = track([east(900, 6), east(60, 0), east(900, 6)]);
-    const inputs = [{ kind: "board", t: NOON + 930_000, index: 1 }];
-    await a.call("POST", "/flights", trackUpload(fixes, { taskId: task.id }, "hikefly"));
-    await b.call("POST", "/flights", trackUpload(fixes, { taskId: task.id, inputs }, "hikefly"));
-    expect(await results()).toMatchObject([
-      { pilot: "Pilot B", inGoal: true },
-      { pilot: "Pilot A", inGoal: false },
-    ]);
-  });
-
-  it.skipIf(!hasSamples)("takes a real competition from its task to its result list", async () => {
-    const sample = (name) => readSample(`competitions/pg-unungra-2020-t2/${name}`);
-    const expected = JSON.parse(sample("expected.json")).pilots;
-    const pilots = await Promise.all(expected.map(({ pilot }) => api.register(pilot)));
-    const { path } = await createCompetition(director, pilots);
-    const taskId = randomUUID();
-    const uploads = await Promise.all(
-      pilots.map(({ call, user }) => {
-        const igcBase64 = sample(`${user.displayName}.igc`).toString("base64");
-        return call("POST", "/flights", {
-          id: randomUUID(),
-          origin: "recorded",
-          taskId,
-          igcBase64,
-        });
-      }),
-    );
-    const flownT = Date.parse(uploads[0].json.startedAt);
-    const task = readTask(sample("task.xctsk").toString(), { id: taskId, source: "file" }, flownT);
-    const results = await (await publish(path, { ...task, anyDay: false })).results();
-
-    expect(results).toHaveLength(expected.length);
-    for (const { pilot, distanceKm, essLocal_recomputed } of expected) {
-      const result = results.find((each) => each.pilot === pilot);
-      expect(result.inGoal, pilot).toBe(Boolean(essLocal_recomputed));
-      expect(Math.abs(result.distanceKm - Math.max(4, distanceKm)), pilot).toBeLessThan(0.5);
-    }
-    expect(results[0].points.total).toBeGreaterThan(results.at(-1).points.total);
   });
 });

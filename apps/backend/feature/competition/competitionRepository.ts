@@ -2,20 +2,22 @@ import { randomInt } from "node:crypto";
 
 import { users } from "@infra/drizzle/schema/account";
 import { competitions, competitionTasks, members } from "@infra/drizzle/schema/competition";
+import { liveSessions } from "@infra/drizzle/schema/live";
 import type { CompetitionId } from "@packages/domain/competition/ids";
 import { JOIN_CODE_LENGTH, JOIN_CODE_LETTERS } from "@packages/domain/competition/joinCode";
 import type { UserId } from "@packages/domain/live/ids";
+import { DAY_MS } from "@packages/domain/time/durations";
 import type { Competition, Member, NewCompetition } from "@packages/types/competition";
-import { and, desc, eq, notExists } from "drizzle-orm";
+import { and, desc, eq, gt, notExists } from "drizzle-orm";
 import { HTTPException } from "hono/http-exception";
 
 import type { Db } from "../../infra/database";
-import { announce } from "./changes";
+import { announce, announceAccount } from "./changes";
 import { isMember, type Membership, notFound, requireMembership, revise } from "./membership";
 
-const MAX_MEMBERS = 1000;
+export const MAX_MEMBERS = 1000;
 /** The hello of a member of this many still fits in one socket frame. */
-const MAX_MEMBERSHIPS = 100;
+export const MAX_MEMBERSHIPS = 100;
 
 export type CompetitionRepository = ReturnType<typeof createCompetitionRepository>;
 
@@ -37,9 +39,32 @@ async function enrol(tx: Db, membership: Membership): Promise<void> {
     throw conflict(`You can be in at most ${MAX_MEMBERSHIPS} competitions. Leave one first.`);
   }
   await announce(tx, membership.userId);
+  await announceAccount(tx, membership.userId);
 }
 
-export function createCompetitionRepository(db: Db) {
+/** A competition whose organisers have deleted their accounts passes to its longest-standing member. */
+async function succeedOrganisers(db: Db): Promise<void> {
+  const organisers = db
+    .select()
+    .from(members)
+    .where(and(eq(members.competitionId, competitions.id), eq(members.organiser, true)));
+  for (const { id } of await db.select().from(competitions).where(notExists(organisers))) {
+    await db.transaction(async (tx) => {
+      await revise(tx, id);
+      const [first] = await tx
+        .select()
+        .from(members)
+        .where(membersOf(id))
+        .orderBy(desc(members.organiser), members.joinedAt, members.userId)
+        .limit(1);
+      if (first)
+        await tx.update(members).set({ organiser: true }).where(isMember(id, first.userId));
+      else await tx.delete(competitions).where(eq(competitions.id, id));
+    });
+  }
+}
+
+export function createCompetitionRepository(db: Db, now: () => number) {
   return {
     membership: (id: CompetitionId, userId: UserId) => requireMembership(db, id, userId),
 
@@ -127,12 +152,39 @@ export function createCompetitionRepository(db: Db) {
         }
       }),
 
-    /** Those whose last member has left or deleted their account. */
-    removeDeserted: () =>
-      db
-        .delete(competitions)
+    /** The code changes too, since it would let them back in. */
+    removePilot: (id: CompetitionId, userId: UserId) =>
+      db.transaction(async (tx) => {
+        await revise(tx, id);
+        const [removed] = await tx.delete(members).where(isMember(id, userId)).returning();
+        if (!removed) throw notFound("member");
+        if (removed.organiser) throw conflict("An organiser cannot be removed.");
+        await tx.update(competitions).set({ code: randomCode() }).where(eq(competitions.id, id));
+      }),
+
+    /** The link of a member's public live flight of the last day. A private one stays private. */
+    async liveTokenOf(id: CompetitionId, userId: UserId): Promise<string | null> {
+      const [flight] = await db
+        .select({ token: liveSessions.publicToken })
+        .from(liveSessions)
+        .innerJoin(members, isMember(id, userId))
         .where(
-          notExists(db.select().from(members).where(eq(members.competitionId, competitions.id))),
-        ),
+          and(
+            eq(liveSessions.userId, userId),
+            eq(liveSessions.visibility, "public"),
+            gt(liveSessions.startedAt, new Date(now() - DAY_MS)),
+          ),
+        )
+        .orderBy(desc(liveSessions.startedAt))
+        .limit(1);
+      return flight?.token ?? null;
+    },
+
+    /** Also removes the competitions that have no member left. */
+    succeedOrganisers: () => succeedOrganisers(db),
+
+    async afterDeletionOf(userId: UserId): Promise<void> {
+      if ((await db.$count(users, eq(users.id, userId))) === 0) await succeedOrganisers(db);
+    },
   };
 }

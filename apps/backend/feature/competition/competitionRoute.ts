@@ -1,9 +1,9 @@
 import { type CompetitionId, competitionIdSchema } from "@packages/domain/competition/ids";
 import { userIdSchema } from "@packages/domain/live/ids";
-import { type TaskId, taskIdSchema, taskSchema } from "@packages/domain/task/task";
+import { taskIdSchema, taskSchema } from "@packages/domain/task/task";
 import { taskOnDayOf } from "@packages/domain/task/taskDay";
-import { HOUR_MS } from "@packages/domain/time/durations";
-import { joinSchema, newCompetitionSchema, type ResultList } from "@packages/types/competition";
+import { HOUR_MS, SECOND_MS } from "@packages/domain/time/durations";
+import { joinSchema, newCompetitionSchema } from "@packages/types/competition";
 import { afterSchema, draftSchema } from "@packages/types/messenger";
 import { Hono } from "hono";
 import { createMiddleware } from "hono/factory";
@@ -16,17 +16,19 @@ import type { CompetitionRepository } from "./competitionRepository";
 import { type Membership, notFound, requireOrganiser } from "./membership";
 import type { MessageRepository } from "./messageRepository";
 import { POSTS } from "./messengerSession";
+import type { Results } from "./results";
 import type { TaskRepository } from "./taskRepository";
 
 const CREATIONS = { name: "createCompetition", max: 20, windowMs: HOUR_MS };
 const PUBLICATIONS = { name: "publishTask", max: 200, windowMs: HOUR_MS };
 const WRONG_CODES = { name: "joinCompetition", max: 20, windowMs: HOUR_MS };
-const MAX_BODY_BYTES = 64 * 1024;
+export const MAX_BODY_BYTES = 64 * 1024;
 
 const taskParam = validate("param", z.object({ taskId: taskIdSchema }));
 const userParam = validate("param", z.object({ userId: userIdSchema }));
 const pilotParams = validate("param", z.object({ taskId: taskIdSchema, userId: userIdSchema }));
 const afterQuery = z.object({ after: z.coerce.number().pipe(afterSchema).default(0) });
+const waitQuery = z.object({ waitSec: z.coerce.number().min(0).max(60).optional() });
 
 type Parts = {
   auth: Auth;
@@ -34,14 +36,14 @@ type Parts = {
   competitions: CompetitionRepository;
   tasks: TaskRepository;
   messages: MessageRepository;
-  resultsOf: (id: CompetitionId, taskId: TaskId) => Promise<ResultList>;
+  results: Results;
   now: () => number;
 };
 
 type AsMember = { Variables: { id: CompetitionId; membership: Membership } };
 
 /** Everything under one competition. The first step turns away all but its members. */
-function membersRoute({ auth, limiter, competitions, tasks, messages, resultsOf, now }: Parts) {
+function membersRoute({ auth, limiter, competitions, tasks, messages, results, now }: Parts) {
   const organisersOnly = createMiddleware<AsMember>((c, next) => {
     requireOrganiser(c.var.membership);
     return next();
@@ -58,6 +60,13 @@ function membersRoute({ auth, limiter, competitions, tasks, messages, resultsOf,
     })
     .get("/", async (c) => c.json(await competitions.find(c.var.id)))
     .get("/members", async (c) => c.json(await competitions.members(c.var.id)))
+    .get("/members/:userId/live", userParam, async (c) =>
+      c.json({ token: await competitions.liveTokenOf(c.var.id, c.req.valid("param").userId) }),
+    )
+    .delete("/members/:userId", organisersOnly, userParam, async (c) => {
+      await competitions.removePilot(c.var.id, c.req.valid("param").userId);
+      return c.body(null, 204);
+    })
     .delete("/membership", async (c) => {
       await competitions.leave(c.var.membership);
       return c.body(null, 204);
@@ -84,9 +93,11 @@ function membersRoute({ auth, limiter, competitions, tasks, messages, resultsOf,
       await tasks.markTrackless(taskId, userId);
       return c.body(null, 204);
     })
-    .get("/tasks/:taskId/results", taskParam, async (c) =>
-      c.json(await resultsOf(c.var.id, c.req.valid("param").taskId)),
-    )
+    .get("/tasks/:taskId/results", taskParam, validate("query", waitQuery), async (c) => {
+      const published = await tasks.require(c.var.id, c.req.valid("param").taskId);
+      const { waitSec } = c.req.valid("query");
+      return c.json(await results.read(published, waitSec && waitSec * SECOND_MS));
+    })
     .get("/messages", validate("query", afterQuery), async (c) =>
       c.json(await messages.after(c.var.membership, c.req.valid("query").after)),
     )

@@ -1,71 +1,56 @@
-import { createHash } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 
-import type { CompetitionId } from "@packages/domain/competition/ids";
-import { isAttemptAt } from "@packages/domain/competition/taskWindow";
 import type { UserId } from "@packages/domain/live/ids";
-import { NO_PERFORMANCE, type Performance } from "@packages/domain/scoring/performance";
-import type { Wing } from "@packages/domain/scoring/rules";
+import { NO_PERFORMANCE } from "@packages/domain/scoring/performance";
 import { scoreTask } from "@packages/domain/scoring/scoreTask";
-import type { Task, TaskId } from "@packages/domain/task/task";
-import type { FlightId } from "@packages/domain/track/ids";
 import type { ResultList } from "@packages/types/competition";
-import { LRUCache } from "lru-cache";
 
-import type { WorkerPool } from "../../infra/workerPool";
-import type { scoringJobs } from "./measureTracks";
-import type { TaskRepository } from "./taskRepository";
+import type { Judge } from "./judge";
+import type { Entrant, PerformanceRepository } from "./performanceRepository";
+import type { Published } from "./taskRepository";
 
-/** Far above a day with a few restarts, and it bounds what one pilot can make the server read. */
-const MAX_RECORDINGS = 10;
+export type Results = ReturnType<typeof createResults>;
 
-type Attempt = { task: Task; wing: Wing; flights: { id: FlightId; uploadedAt: Date }[] };
-type Entrant = { pilotId: UserId; pilot: string; flights: Attempt["flights"] };
-
-export function createResults(tasks: TaskRepository, workers: WorkerPool<typeof scoringJobs>) {
-  // A performance depends on no other pilot, so a new upload measures one track, not the field.
-  const measured = new LRUCache<string, Performance, Attempt>({
-    max: 20_000,
-    async fetchMethod(_key, _stale, { context: { task, wing, flights } }) {
-      const files = await tasks.filesOf(flights.map(({ id }) => id));
-      return workers.run("measureTracks", task, wing, files);
-    },
+function ranked({ task, rules }: Published, entrants: Entrant[]) {
+  const pilots = entrants.flatMap(({ pilotId, pilot, recordings, judged, trackless }) => {
+    const performance = (recordings && judged?.performance) || (trackless && NO_PERFORMANCE);
+    return performance ? { pilotId, pilot, performance } : [];
   });
+  if (pilots.length === 0) return { quality: 0, results: [] };
+  const { quality, results } = scoreTask(task, pilots, rules);
+  return {
+    quality,
+    results: results.map(({ performance: { goalT, late }, ...result }) => ({
+      ...result,
+      inGoal: goalT !== null,
+      late,
+    })),
+  };
+}
 
-  function performanceOf(attempt: Attempt): Promise<Performance> | Performance {
-    if (attempt.flights.length === 0) return NO_PERFORMANCE;
-    const key = createHash("sha256").update(JSON.stringify(attempt)).digest("base64");
-    return measured.forceFetch(key, { context: attempt });
+export function createResults(performances: PerformanceRepository, judge: Judge) {
+  /** Has the tracks judged that are not yet, of all members or of one. */
+  async function bringUpToDate(published: Published, only?: UserId) {
+    const entrants = await performances.entrants(published, only);
+    const updates = entrants.flatMap((entrant) => judge.update(published, entrant) ?? []);
+    return { entrants, judging: updates.length, done: Promise.all(updates) };
   }
 
-  async function entrantsOf(id: CompetitionId, task: Task): Promise<Entrant[]> {
-    const entrants = new Map<UserId, Entrant>();
-    for (const { pilotId, pilot, trackless, flight } of await tasks.entrants(id, task.id)) {
-      const counts = flight && isAttemptAt(task, +flight.startedAt, +flight.endedAt);
-      if (!counts && !trackless) continue;
-      const entrant = entrants.get(pilotId) ?? { pilotId, pilot, flights: [] };
-      if (counts && entrant.flights.length < MAX_RECORDINGS) entrant.flights.push(flight);
-      entrants.set(pilotId, entrant);
-    }
-    return [...entrants.values()];
-  }
+  return {
+    judge: async (published: Published, only?: UserId) =>
+      (await bringUpToDate(published, only)).done,
 
-  return async (id: CompetitionId, taskId: TaskId): Promise<ResultList> => {
-    const { task, rules } = await tasks.require(id, taskId);
-    const pilots = await Promise.all(
-      (await entrantsOf(id, task)).map(async ({ flights, ...pilot }) => ({
-        ...pilot,
-        performance: await performanceOf({ task, wing: rules.wing, flights }),
-      })),
-    );
-    if (pilots.length === 0) return { quality: 0, results: [] };
-    const { quality, results } = scoreTask(task, pilots, rules);
-    return {
-      quality,
-      results: results.map(({ performance: { goalT, late }, ...result }) => ({
-        ...result,
-        inGoal: goalT !== null,
-        late,
-      })),
-    };
+    /** Waits for tracks that are still being judged, but no longer than `waitMs` if it is given. */
+    async read(published: Published, waitMs?: number): Promise<ResultList> {
+      let state = await bringUpToDate(published);
+      if (state.judging > 0) {
+        const patience = waitMs === undefined ? [] : [sleep(waitMs, null, { ref: false })];
+        await Promise.race([state.done, ...patience]);
+        state = await bringUpToDate(published);
+        // What fails after this reply is tried again, and reported, by the next reading.
+        state.done.catch(() => {});
+      }
+      return { ...ranked(published, state.entrants), judging: state.judging };
+    },
   };
 }

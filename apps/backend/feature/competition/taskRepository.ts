@@ -1,38 +1,49 @@
-import { users } from "@infra/drizzle/schema/account";
 import {
   competitions,
   competitionTasks,
   members,
   tracklessPilots,
 } from "@infra/drizzle/schema/competition";
-import { flightFiles, flights } from "@infra/drizzle/schema/flight";
 import type { CompetitionId } from "@packages/domain/competition/ids";
 import { InputError } from "@packages/domain/errors/inputError";
 import type { UserId } from "@packages/domain/live/ids";
 import { type Task, type TaskId, taskSchema } from "@packages/domain/task/task";
-import type { FlightId } from "@packages/domain/track/ids";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 import { HTTPException } from "hono/http-exception";
 
 import type { Db } from "../../infra/database";
-import { notFound, revise } from "./membership";
+import { announceTask } from "./changes";
+import { isMember, notFound, revise } from "./membership";
 
-const MAX_TASKS = 100;
+export const MAX_TASKS = 100;
 
+export type Published = Awaited<ReturnType<typeof requireTask>>;
 export type TaskRepository = ReturnType<typeof createTaskRepository>;
 
 const tasksOf = (id: CompetitionId) => eq(competitionTasks.competitionId, id);
 const isTask = (id: CompetitionId, taskId: TaskId) =>
   and(tasksOf(id), eq(competitionTasks.id, taskId));
 
-async function requireTask(db: Db, id: CompetitionId, taskId: TaskId) {
+async function findTask(db: Db, taskId: TaskId) {
   const [found] = await db
-    .select({ task: competitionTasks.task, rules: competitions.rules })
+    .select({ ...getTableColumns(competitionTasks), rules: competitions.rules })
     .from(competitionTasks)
     .innerJoin(competitions, eq(competitions.id, competitionTasks.competitionId))
-    .where(isTask(id, taskId));
-  if (!found) throw notFound("task");
+    .where(eq(competitionTasks.id, taskId));
   return found;
+}
+
+async function requireTask(db: Db, id: CompetitionId, taskId: TaskId) {
+  const found = await findTask(db, taskId);
+  if (found?.competitionId !== id) throw notFound("task");
+  return found;
+}
+
+/** For a pilot who flew without a track. Does nothing unless they are in the task's competition. */
+export async function enterTrackless(db: Db, taskId: TaskId, userId: UserId): Promise<void> {
+  const found = await findTask(db, taskId);
+  if (!found || (await db.$count(members, isMember(found.competitionId, userId))) === 0) return;
+  await db.insert(tracklessPilots).values({ taskId, userId }).onConflictDoNothing();
 }
 
 export async function reopenTask(tx: Db, id: CompetitionId, taskId: TaskId, deadline: string) {
@@ -42,10 +53,12 @@ export async function reopenTask(tx: Db, id: CompetitionId, taskId: TaskId, dead
     throw new InputError("deadlineAfterStart", "The deadline must be after the start.");
   }
   await tx.update(competitionTasks).set({ task }).where(isTask(id, taskId));
+  await announceTask(tx, taskId);
 }
 
 export function createTaskRepository(db: Db) {
   return {
+    find: (taskId: TaskId) => findTask(db, taskId),
     require: (id: CompetitionId, taskId: TaskId) => requireTask(db, id, taskId),
 
     /** Publishing an id again corrects that task. */
@@ -63,6 +76,7 @@ export function createTaskRepository(db: Db) {
             message: `A competition has at most ${MAX_TASKS} tasks.`,
           });
         }
+        await announceTask(tx, task.id);
       }),
 
     withdraw: (id: CompetitionId, taskId: TaskId) =>
@@ -71,41 +85,6 @@ export function createTaskRepository(db: Db) {
         await tx.delete(competitionTasks).where(isTask(id, taskId));
       }),
 
-    markTrackless: (taskId: TaskId, userId: UserId) =>
-      db.insert(tracklessPilots).values({ taskId, userId }).onConflictDoNothing(),
-
-    /** Every member, once for each recording that they uploaded for the task, oldest first. */
-    entrants: (id: CompetitionId, taskId: TaskId) =>
-      db
-        .select({
-          pilotId: users.id,
-          pilot: users.displayName,
-          trackless: tracklessPilots.userId,
-          flight: {
-            id: flights.id,
-            startedAt: flights.startedAt,
-            endedAt: flights.endedAt,
-            uploadedAt: flights.uploadedAt,
-          },
-        })
-        .from(members)
-        .innerJoin(users, eq(users.id, members.userId))
-        .leftJoin(
-          tracklessPilots,
-          and(eq(tracklessPilots.userId, users.id), eq(tracklessPilots.taskId, taskId)),
-        )
-        .leftJoin(
-          flights,
-          and(
-            eq(flights.userId, users.id),
-            eq(flights.taskId, taskId),
-            eq(flights.origin, "recorded"),
-          ),
-        )
-        .where(eq(members.competitionId, id))
-        .orderBy(users.displayName, users.id, flights.startedAt),
-
-    filesOf: (ids: FlightId[]) =>
-      db.select().from(flightFiles).where(inArray(flightFiles.flightId, ids)),
+    markTrackless: (taskId: TaskId, userId: UserId) => enterTrackless(db, taskId, userId),
   };
 }
