@@ -124,7 +124,7 @@ test("a pilot reads tasks and results offline, and arranges a retrieve", async (
   await director.call("POST", `${path}/messages`, textDraft("On my way"));
   await expect(shown(page, "messenger.message").filter({ hasText: "On my way" })).toBeVisible();
   await press(page, "messenger.showOnMap");
-  await expect(shown(page, "messenger.map")).toBeVisible();
+  await expect(shown(page, "messenger.sentPlace")).toBeVisible();
   await expect(page.getByText("46.51234, 8.04321").filter({ visible: true })).toBeVisible();
   const { json: messages } = await director.call("GET", `${path}/messages`);
   expect(messages.filter(({ byOrganiser }) => !byOrganiser)).toMatchObject([

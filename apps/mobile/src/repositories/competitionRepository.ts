@@ -1,6 +1,7 @@
 import type { CompetitionId } from "@packages/domain/competition/ids";
+import { publishedAs } from "@packages/domain/competition/taskCopy";
 import type { UserId } from "@packages/domain/live/ids";
-import type { TaskId } from "@packages/domain/task/task";
+import type { Task } from "@packages/domain/task/task";
 import { type Competition, competitionSchema } from "@packages/types/competition";
 
 import { announceChange } from "@/db/changes";
@@ -33,8 +34,17 @@ export const competitionRepository = {
   all,
   find,
 
-  withTask: async (userId: UserId, taskId: TaskId) =>
-    (await all(userId)).find(({ tasks }) => tasks.some(({ id }) => id === taskId)),
+  /** The published task that `flown` is at `t`, or is a copy of, with its competition. */
+  async publishing(userId: UserId, flown: Task, t: number) {
+    const competitions = await all(userId);
+    const task = publishedAs(
+      competitions.flatMap(({ tasks }) => tasks),
+      flown,
+      t,
+    );
+    const competition = task && competitions.find(({ tasks }) => tasks.includes(task));
+    return competition && { competition, task };
+  },
 
   /** A task that the organisers have changed also changes in the Local list. */
   async keep(userId: UserId, competition: Competition): Promise<void> {

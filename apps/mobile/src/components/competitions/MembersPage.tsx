@@ -10,21 +10,27 @@ import { competitionIds as ids } from "@/testIds/competitions";
 import { FaultBanner } from "../account/FaultBanner";
 import { Badge } from "../common/Badge";
 import { Button } from "../common/Button";
+import { DeleteButton } from "../common/DeleteButton";
 import { PAGE_COLUMN, Page } from "../common/Page";
 import { Pending } from "../common/Pending";
 import { Row } from "../common/Row";
 import { Sheet } from "../common/Sheet";
+import { Text } from "../common/Text";
 import { type Membership, memberPage } from "./memberPage";
+import { refresh } from "./useCompetitionPage";
 
-function Members({ competition: { id, name }, organiser }: Membership) {
+function Members(membership: Membership) {
+  const { competition, organiser } = membership;
+  const { id, name } = competition;
   const { t } = useTranslation("competitions");
   const { data, error, reload } = useLoaded(useCallback(() => competitionApi.members(id), [id]));
   const { run, busy, fault } = useServerCall();
   const [chosen, setChosen] = useState<Member | null>(null);
 
-  const promote = (member: Member) =>
+  const change = (member: Member, how: "addOrganiser" | "removePilot") =>
     run(async () => {
-      await competitionApi.addOrganiser(id, member.id);
+      await competitionApi[how](id, member.id);
+      await refresh(membership);
       setChosen(null);
       reload();
     });
@@ -50,8 +56,17 @@ function Members({ competition: { id, name }, organiser }: Membership) {
             label={t("makeOrganiser")}
             busy={busy}
             testID={ids.makeOrganiser}
-            onPress={() => promote(chosen)}
+            onPress={() => change(chosen, "addOrganiser")}
           />
+          <DeleteButton
+            label={t("remove")}
+            disabled={busy}
+            testID={ids.remove}
+            onDelete={() => change(chosen, "removePilot")}
+          />
+          <Text variant="caption" className="px-1">
+            {t("removeHint")}
+          </Text>
         </Sheet>
       )}
     </Page>

@@ -14,8 +14,8 @@ import { useTasks } from "../tasks/useTasks";
 
 type Props = {
   title: string;
-  /** Gets a copy of the chosen task, under an id of its own. */
-  publish: (task: Task) => Promise<unknown>;
+  /** Gets a copy of the chosen task, under an id of its own, and the id of the original. */
+  publish: (task: Task, originalId: TaskId) => Promise<unknown>;
   onClose: () => void;
   children?: ReactNode;
 };
@@ -38,7 +38,7 @@ export function PublishSheet({ title, publish, onClose, children }: Props) {
           key={task.id}
           task={task}
           testID={ids.pickTask}
-          onPress={() => run(() => publish({ ...task, id }).then(onClose))}
+          onPress={() => run(() => publish({ ...task, id }, task.id).then(onClose))}
         />
       ))}
     </Sheet>

@@ -20,13 +20,14 @@ function Results(membership: Membership) {
   const { t } = useTranslation(["competitions", "common"]);
   const format = useFormat();
   const { task, loaded, busy, fault, markTrackless, withdraw } = useResults(membership);
-  const results = loaded.data?.results;
+  const { results, judging = 0 } = loaded.data ?? {};
 
   return (
     <Page title={t("results.title")} subtitle={task?.name}>
       {loaded.data?.offline && <Banner tone="warning" text={t("common:error.offline")} />}
+      {judging > 0 && <Banner tone="info" text={t("results.judging", { number: judging })} />}
       {!results && <Pending {...loaded} />}
-      {results?.length === 0 && (
+      {results?.length === 0 && judging === 0 && (
         <EmptyState icon={ListOrdered} title={t("results.empty")} text={t("results.emptyHint")} />
       )}
       <View className="gap-2">
@@ -49,7 +50,7 @@ function Results(membership: Membership) {
         ))}
       </View>
       <FaultBanner fault={fault} />
-      {results?.every(({ pilotId }) => pilotId !== membership.user.id) && (
+      {judging === 0 && results?.every(({ pilotId }) => pilotId !== membership.user.id) && (
         <Button
           variant="secondary"
           label={t("results.trackless")}

@@ -1,6 +1,6 @@
 import { joinLink } from "@packages/domain/competition/joinCode";
-import type { Task } from "@packages/domain/task/task";
-import { taskOnDayOf } from "@packages/domain/task/taskDay";
+import type { Task, TaskId } from "@packages/domain/task/task";
+import { isDatedFor, taskOnDayOf } from "@packages/domain/task/taskDay";
 import { DAY_MS } from "@packages/domain/time/durations";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
@@ -39,10 +39,15 @@ export function useCompetitionPage(membership: Membership) {
       if (outcome === "copied") notify(t("live:link.copied"));
     },
 
-    async publish(task: Task) {
+    /** A published task, edited in the Local list and published for its own day, is corrected. */
+    async publish(task: Task, originalId: TaskId) {
       const dayT = Date.now() + TASK_DAYS.indexOf(day) * DAY_MS;
       const dated = taskOnDayOf({ ...task, anyDay: true }, dayT);
-      await competitionApi.publish(competition.id, { ...dated, anyDay: false });
+      const corrected = competition.tasks.find(
+        (each) => each.id === originalId && isDatedFor(each, dayT),
+      );
+      const id = corrected?.id ?? task.id;
+      await competitionApi.publish(competition.id, { ...dated, id, anyDay: false });
       await refresh(membership);
     },
 

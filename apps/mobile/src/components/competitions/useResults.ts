@@ -1,6 +1,6 @@
 import { taskIdSchema } from "@packages/domain/task/task";
 import { useNavigation } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useCallback, useEffect } from "react";
 
 import { competitionApi } from "@/api/competitionApi";
 import { connectionFault } from "@/api/connectionFault";
@@ -31,6 +31,12 @@ export function useResults(membership: Membership) {
       }
     }, [userId, id, taskId]),
   );
+
+  // The server holds each reply for a moment, which paces this.
+  const { data, reload } = loaded;
+  useEffect(() => {
+    if (data?.judging && !data.offline) reload();
+  }, [data, reload]);
 
   const task = tasks.find((each) => each.id === taskId);
   return {

@@ -1,3 +1,4 @@
+import { publishedAs } from "@packages/domain/competition/taskCopy";
 import { useNavigation } from "@react-navigation/native";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import { useTranslation } from "react-i18next";
@@ -11,9 +12,10 @@ import { useCompetitions } from "../competitions/useCompetitions";
 export function MessengerRow({ onOpen }: { onOpen: () => void }) {
   const { t } = useTranslation("competitions");
   const navigation = useNavigation();
-  const taskId = useAppSelector((state) => state.recording.flight?.taskId);
+  const flown = useAppSelector((state) => state.recording.tracker.course.progress?.task);
   const { data: all } = useCompetitions();
-  const competition = all?.find(({ tasks }) => tasks.some(({ id }) => id === taskId)) ?? all?.[0];
+  const competition =
+    all?.find(({ tasks }) => flown && publishedAs(tasks, flown, Date.now())) ?? all?.[0];
   if (!competition) return null;
   return (
     <Row

@@ -1,7 +1,8 @@
 import { forgetDeletedAccount, keepConnected } from "./connectionSagas";
 import { messengerSlice } from "./messengerSlice";
 import { announcePushes } from "./pushSagas";
-import { followDeadline, reportSafety } from "./raceSagas";
+import { followCorrection, followDeadline, reportSafety } from "./raceSagas";
+import { enterWithoutFixes, sendTrackless } from "./tracklessSagas";
 
 export const competitionsReducers = { messenger: messengerSlice.reducer };
 export const competitionsSagas = [
@@ -9,5 +10,8 @@ export const competitionsSagas = [
   keepConnected,
   forgetDeletedAccount,
   followDeadline,
+  followCorrection,
   reportSafety,
+  enterWithoutFixes,
+  sendTrackless,
 ];

@@ -13,6 +13,7 @@ import { scheduleNotificationAsync } from "expo-notifications";
 import createSagaMiddleware from "redux-saga";
 import { takeEvery } from "redux-saga/effects";
 
+import { competitionApi } from "@/api/competitionApi";
 import { credentialKeeper } from "@/api/credentials";
 import { sound } from "@/platform/sound";
 import { competitionRepository } from "@/repositories/competitionRepository";
@@ -24,10 +25,15 @@ import { selectAccount } from "../live/account";
 import { signedOut } from "../live/liveSlice";
 import { applyLanguage } from "../preferences";
 import { preferencesSlice } from "../preferences/preferencesSlice";
-import { inputGiven, recordingReducer, sampleTracked } from "../recording/recordingSlice";
+import {
+  inputGiven,
+  recordingClosed,
+  recordingReducer,
+  sampleTracked,
+} from "../recording/recordingSlice";
 import { competitionsReducers, competitionsSagas } from ".";
 import { storeDraft } from "./drafts";
-import { draftStored } from "./messengerSlice";
+import { connectionChanged, draftStored } from "./messengerSlice";
 
 jest.mock("../live/account", () => ({
   selectAccount: () => ({ user: { id: "7b0e3f0c-52a1-4c0e-9d55-3f6f1d1c2a02" } }),
@@ -199,6 +205,35 @@ describe("the messenger, with timers frozen", () => {
     await record(5);
     expect(progress()).toMatchObject({ late: false, deadlineT: NOON + 90 * MINUTE_MS });
     expect(await taskRepository.find(task.id)).toEqual(reopened);
+  });
+
+  it("treats a copy from a QR code as the published task", async () => {
+    const deadline = isoTime(NOON + MINUTE_MS);
+    track({ kind: "task", t: NOON, task: { ...task, id: randomUUID(), anyDay: true, deadline } });
+    await record(90);
+    store.dispatch(inputGiven({ kind: "checkIn" }));
+    await record(2);
+    expect(server.posts.map(({ payload }) => payload.safety)).toEqual(["checkedIn"]);
+    expect(store.getState().recording.tracker.course.progress.late).toBe(false);
+  });
+
+  it("enters a pilot whose recording got no fix, once connected, but not a check of the phone", async () => {
+    const entered = jest.spyOn(competitionApi, "markTrackless").mockResolvedValue({});
+    await saveTask(task);
+    const close = async (state) => {
+      const flight = { origin: "recorded", state, startedAt: NOON, taskId: task.id };
+      store.dispatch(recordingClosed({ flight, cause: "empty" }));
+      await settle();
+    };
+    await close("armed");
+    store.dispatch(connectionChanged(false));
+    await close("recording");
+    expect(entered).not.toHaveBeenCalled();
+    for (const connected of [true, false, true]) {
+      store.dispatch(connectionChanged(connected));
+      await settle();
+    }
+    expect(entered.mock.calls).toEqual([[competition.id, task.id, PILOT]]);
   });
 
   it("reports nothing from a practice flight", async () => {
