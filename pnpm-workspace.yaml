@@ -10,3 +10,4 @@ overrides:
   "drizzle-orm>expo-sqlite": "-"
 patchedDependencies:
   expo-sensors@57.0.3: patches/expo-sensors@57.0.3.patch
+  expo-sqlite: patches/expo-sqlite.patch
