@@ -3,7 +3,7 @@ import { call, put, select, takeEvery } from "typed-redux-saga";
 import { watchVisibility } from "@/platform/visibility";
 import { recorder, recorderActions, sensors } from "./phoneRecorder";
 import { playFixes } from "./practiceFeed";
-import { practiceSpeedPreference } from "./recordingPreferences";
+import { practiceSpeedPreference, receiverLeadPreference } from "./recordingPreferences";
 import {
   armRequested,
   endRequested,
@@ -27,7 +27,9 @@ export function* obeyCommands() {
   yield* takeEvery(pressureReceived, ({ payload }) => sensors.addPressure(payload));
   yield* takeEvery(startNowRequested, recorder.startNow);
   yield* takeEvery(endRequested, recorder.end);
-  yield* takeEvery(resumeRequested, ({ payload }) => recorder.resume(payload.flightId));
+  yield* takeEvery(resumeRequested, function* ({ payload }) {
+    yield* call(recorder.resume, payload.flightId, yield* select(receiverLeadPreference.select));
+  });
   yield* takeEvery(
     keepTrackAnswered,
     ({ payload }) => payload !== "cancel" && recorder.endArmed(payload === "keep"),
@@ -60,6 +62,6 @@ export function* runPractice() {
 }
 
 export function* recoverRecording() {
-  yield* call(recorder.recover);
+  yield* call(recorder.recover, yield* select(receiverLeadPreference.select));
   watchVisibility((visible) => visible && void recorder.restartSensors());
 }

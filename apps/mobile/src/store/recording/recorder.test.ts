@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { practiceFlight } from "@packages/domain/practice/practiceFlight";
 import { SCRIPT_START_T, scriptedTrack } from "@packages/domain/testing/scriptedTrack";
 import { HOUR_MS } from "@packages/domain/time/durations";
+import { trackRecording } from "@packages/domain/tracker/summary";
 import fc from "fast-check";
 import { beforeEach, expect, test, vi } from "vitest";
 
@@ -25,7 +26,7 @@ beforeEach(async () => {
 });
 
 /** A start of the app. A kill is simply starting another on the same database. */
-async function launch() {
+async function launch(leadMs) {
   const app = { state: undefined, actions: [], steps: [] };
   const recorder = createRecorder({
     sensors: {
@@ -40,7 +41,7 @@ async function launch() {
     now: () => clock,
     newId: randomUUID,
   });
-  await recorder.recover();
+  await recorder.recover(leadMs);
   app.steps.length = 0;
   return Object.assign(app, recorder, {
     async fly(fixes) {
@@ -247,4 +248,76 @@ test("row 15: a practice flight follows its file, not the phone's barometer", as
   expect(app.steps).toEqual([]);
   expect(app.state.tracker.barometer).toBeNull();
   expect(app.state.tracker.vario.climbMs).toBeCloseTo(2, 1);
+});
+
+/** Flies with the receiver's and the phone's clocks each set by so much from a given fix on. */
+async function flyWithClocks(app, fixes, offsetsAt) {
+  for (const [index, fix] of fixes.entries()) {
+    const { receiverMs = 0, phoneMs = 0 } = offsetsAt(index);
+    clock = fix.t + phoneMs;
+    await app.receive([{ ...fix, t: fix.t + receiverMs }]);
+  }
+}
+
+const keptTimes = async (id) =>
+  trackRecording(await flightRepository.samplesOf(id), "flight").fixes.map(({ t }) => t);
+
+test("a clock set back in flight costs no fix, whether or not the phone's went with it", async () => {
+  const fixes = scriptedTrack([FLY]);
+  const steps = fc.integer({ min: 40_000, max: 400 * 24 * HOUR_MS });
+  await fc.assert(
+    fc.asyncProperty(
+      steps,
+      fc.integer({ min: 15, max: 80 }),
+      fc.boolean(),
+      async (ms, at, both) => {
+        await openTestDatabase();
+        const app = await armed();
+        const setBack = { receiverMs: -ms, phoneMs: both ? -ms : 0 };
+        await flyWithClocks(app, fixes, (index) => (index < at ? {} : setBack));
+
+        expect(await keptTimes(app.id)).toEqual(fixes.map(({ t }) => t));
+        expect(app.state.tracker.fix.t).toBe(fixes.at(-1).t);
+      },
+    ),
+    { numRuns: 10 },
+  );
+});
+
+test("a clock set back and then right again leaves the true times, across a kill too", async () => {
+  const fixes = scriptedTrack([FLY]);
+  const setBack = { receiverMs: -HOUR_MS, phoneMs: -HOUR_MS };
+  const before = await armed();
+  await flyWithClocks(before, fixes.slice(0, 50), (index) => (index < 20 ? {} : setBack));
+  await flyWithClocks(await launch(), fixes.slice(50), (index) => (index < 20 ? setBack : {}));
+
+  expect(await keptTimes(before.id)).toEqual(fixes.map(({ t }) => t));
+});
+
+test("old fixes delivered a second time are not taken for a clock set back", async () => {
+  const app = await armed();
+  const fixes = scriptedTrack([FLY, FLY]);
+  await app.fly(fixes.slice(0, 150));
+  clock += 60_000;
+  await app.receive(fixes.slice(0, 100));
+  await app.fly(fixes.slice(150));
+
+  expect(await keptTimes(app.id)).toEqual(fixes.map(({ t }) => t));
+});
+
+test("a clock set forward by hours in flight neither lands nor ends it", async () => {
+  const app = await armed();
+  const forward = { receiverMs: 3 * HOUR_MS, phoneMs: 3 * HOUR_MS };
+  const fixes = scriptedTrack([FLY]);
+  await flyWithClocks(app, fixes, (index) => (index < 50 ? {} : forward));
+
+  expect(app.state.tracker.phase.mode).toBe("fly");
+  expect(await keptTimes(app.id)).toHaveLength(fixes.length);
+});
+
+test("a phone whose clock is hours ahead of the receiver goes on after a kill", async () => {
+  const before = await armed();
+  await flyWithClocks(before, scriptedTrack([FLY]), () => ({ phoneMs: 5 * HOUR_MS }));
+
+  expect((await launch(-5 * HOUR_MS)).state.flight.id).toBe(before.id);
 });

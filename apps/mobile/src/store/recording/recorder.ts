@@ -44,10 +44,10 @@ export function createRecorder({ sensors, dispatch, now, newId }: Dependencies) 
     dispatch(recordingOpened({ ...recording.snapshot(), cause }));
   }
 
-  async function reopen(flight: Flight): Promise<Recording> {
+  async function reopen(flight: Flight, leadMs: number): Promise<Recording> {
     const samples = await flightRepository.samplesOf(flight.id);
     const nextSeq = await flightRepository.nextSeq(flight.id);
-    return openRecording({ flight, earlier: { samples, nextSeq }, dispatch, now });
+    return openRecording({ flight, earlier: { samples, nextSeq, leadMs }, dispatch, now });
   }
 
   /** False if the disk is full; the recording then stays in memory for another try. */
@@ -86,13 +86,12 @@ export function createRecorder({ sensors, dispatch, now, newId }: Dependencies) 
 
   return {
     /** Continues a recording that a kill left open, and closes one left open for hours. */
-    recover: () =>
+    recover: (leadMs = 0) =>
       inTurn(async () => {
         try {
           for (const flight of open ? [] : await flightRepository.unfinished()) {
-            const recording = await reopen(flight);
-            const idleMs = now() - (recording.snapshot().tracker.fix?.t ?? flight.startedAt);
-            const over = flight.origin === "practice" || idleMs > ABANDONED_AFTER_MS;
+            const recording = await reopen(flight, leadMs);
+            const over = flight.origin === "practice" || recording.idleMs() > ABANDONED_AFTER_MS;
             if (over || open) await close(recording, "abandoned");
             else open = recording;
           }
@@ -124,19 +123,19 @@ export function createRecorder({ sensors, dispatch, now, newId }: Dependencies) 
         await Promise.all([source.start(), recording.flush()]);
       }),
 
-    resume: (flightId: string) =>
+    resume: (flightId: string, leadMs = 0) =>
       inTurn(async () => {
         const ended = await flightRepository.find(flightId);
         if (open || ended?.origin !== "recorded") return;
         const { summary: _, ...flight } = ended;
-        const recording = await reopen({ ...flight, state: "recording", endedAt: null });
+        const recording = await reopen({ ...flight, state: "recording", endedAt: null }, leadMs);
         announce(recording, "resumed");
         await Promise.all([sensors.start(), recording.flush()]);
       }),
 
     receive: (fixes: readonly Fix[]) =>
       withOpen(async (recording) => {
-        const events = fixes.flatMap((fix) => recording.track(fix));
+        const events = fixes.flatMap(recording.trackFix);
         if (events.some(({ type }) => type === "autoEnd")) await finish("autoEnded");
       }),
 

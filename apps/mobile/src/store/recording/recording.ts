@@ -1,7 +1,13 @@
 import { isSpareFix } from "@packages/domain/course/thinning";
+import type { Fix } from "@packages/domain/track/fix";
 import type { Flight } from "@packages/domain/track/flight";
-import type { PressureSample, StoredSample } from "@packages/domain/tracker/samples";
-import { initialTracker, stepTracker, type TrackerEvent } from "@packages/domain/tracker/tracker";
+import type { PressureSample, Sample, StoredSample } from "@packages/domain/tracker/samples";
+import {
+  initialTracker,
+  stepTracker,
+  type TrackerEnvironment,
+  type TrackerEvent,
+} from "@packages/domain/tracker/tracker";
 import { EMPTY_TRAIL, extendTrail } from "@packages/domain/tracker/trail";
 import type { UnknownAction } from "@reduxjs/toolkit";
 
@@ -15,13 +21,14 @@ import {
   storageChanged,
   type UntimedInput,
 } from "./recordingSlice";
+import { createTimeline } from "./timeline";
 
 export type Recording = ReturnType<typeof openRecording>;
 
 type Options = {
   flight: Flight;
   /** What a recording that is being continued has stored already. */
-  earlier?: { samples: readonly StoredSample[]; nextSeq: number };
+  earlier?: { samples: readonly StoredSample[]; nextSeq: number; leadMs: number };
   dispatch: (action: UnknownAction) => void;
   now: () => number;
 };
@@ -33,12 +40,9 @@ export function openRecording({ earlier, dispatch, now, ...options }: Options) {
   let tracker = initialTracker(flight.kind);
   let trail = EMPTY_TRAIL;
   let storageFailing = false;
-  let receiverAheadMs = earlier ? 0 : flight.startedAt - now();
+  const timeline = createTimeline(now, earlier?.leadMs ?? flight.startedAt - now());
 
-  for (const sample of earlier?.samples ?? []) {
-    tracker = stepTracker(tracker, sample).state;
-    trail = extendTrail(trail, tracker);
-  }
+  for (const sample of earlier?.samples ?? []) step(sample);
 
   function update(change: Partial<Flight>): void {
     flight = { ...flight, ...change };
@@ -52,9 +56,9 @@ export function openRecording({ earlier, dispatch, now, ...options }: Options) {
   }
 
   /** A fault in the tracker costs this sample's readings, never its place in storage. */
-  function step(sample: StoredSample): TrackerEvent[] {
+  function step(sample: Sample, environment?: TrackerEnvironment): TrackerEvent[] {
     try {
-      const { state, events } = stepTracker(tracker, sample, hazardEnvironment());
+      const { state, events } = stepTracker(tracker, sample, environment);
       tracker = state;
       trail = extendTrail(trail, tracker);
       return events;
@@ -64,35 +68,34 @@ export function openRecording({ earlier, dispatch, now, ...options }: Options) {
     }
   }
 
-  function track(given: StoredSample): TrackerEvent[] {
-    const sample = given.kind === "fix" ? asStored(given) : given;
+  function track(sample: StoredSample): TrackerEvent[] {
     if (sample.kind === "fix" && isSpareFix(tracker, sample)) return [];
     if (sample.kind === "task") update({ taskId: sample.task?.id ?? null });
-    const events = step(sample);
+    const events = step(sample, hazardEnvironment());
     journal.add({ sample, mode: sample.kind === "fix" ? tracker.phase.mode : null });
-    if (sample.kind === "fix" && tracker.fix?.t === sample.t) receiverAheadMs = sample.t - now();
+    if (sample.kind === "fix" && tracker.fix?.t === sample.t) timeline.reached(sample.t);
     const takeoff = events.find(({ type }) => type === "takeoff");
     if (takeoff) begin(takeoff.t);
     dispatch(sampleTracked({ flight, sample, tracker, trail, events }));
     return events;
   }
 
-  const receiverNow = () => Math.round(now() + receiverAheadMs);
-
   return {
     snapshot: () => ({ flight, tracker, trail }),
     update,
-    track,
-    trackInput: (input: UntimedInput) => track({ ...input, t: receiverNow() }),
+    /** How long ago the last fix was, or the arming if there is none. */
+    idleMs: () => (tracker.fix ? timeline.now() - tracker.fix.t : now() - flight.startedAt),
+    trackFix: (fix: Fix) => timeline.place(asStored(fix), tracker.fix?.t).flatMap(track),
+    trackInput: (input: UntimedInput) => track({ ...input, t: timeline.now() }),
 
     trackPressure(sample: PressureSample): void {
-      tracker = stepTracker(tracker, sample).state;
+      step(timeline.shifted(sample));
       dispatch(pressureTracked({ tracker }));
     },
 
     startNow(): void {
       if (flight.state !== "armed") return;
-      const t = receiverNow();
+      const t = timeline.now();
       begin(t);
       track({ kind: "startNow", t });
     },

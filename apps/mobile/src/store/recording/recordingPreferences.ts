@@ -12,5 +12,8 @@ export const practiceSpeedPreference = definePreference(
 );
 export const screenOnPreference = definePreference("screenOn", z.boolean(), true);
 
+/** How far the fixes' times were last seen ahead of the phone's clock, which may be hours out. */
+export const receiverLeadPreference = definePreference("receiverLead", z.number(), 0);
+
 /** The flight whose upload sheet is open. Stored, so that the sheet outlives a rotation or a kill. */
 export const justEndedPreference = definePreference("justEnded", flightIdSchema.nullable(), null);
