@@ -8,6 +8,7 @@ import { type Summary, summarySchema } from "@packages/domain/tracker/summarySch
 
 import { announceChange } from "@/db/changes";
 import { database, type Sql } from "@/db/database";
+import { inSharedCommit } from "@/db/sharedCommit";
 import { pauseForScreen } from "@/platform/pauseForScreen";
 import { appendSamples, nextSeq, readSamples, type SampleEntry } from "./sampleRows";
 
@@ -73,7 +74,7 @@ export const flightRepository = {
     ),
 
   append: (id: FlightId, firstSeq: number, entries: SampleEntry[]) =>
-    appendSamples(database, id, firstSeq, entries),
+    inSharedCommit((sql) => appendSamples(sql, id, firstSeq, entries)),
 
   nextSeq: (id: FlightId) => nextSeq(database, id),
 
