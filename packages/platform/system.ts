@@ -6,4 +6,6 @@ export type SystemPort = {
   isBatteryRestricted: () => Promise<boolean>;
   openBatterySettings: (() => Promise<void>) | null;
   keepScreenOn: (on: boolean) => Promise<void>;
+  /** Whether the app outlives an uncaught error, which on a phone would otherwise close it. */
+  surviveErrors: (on: boolean) => void;
 };

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { Portal } from "react-native-paper";
 
-import { Contained } from "@/components/common/Contained";
+import { Contained, ContainedOverlay } from "@/components/common/Contained";
 import { RecordingFlow } from "@/components/fly/RecordingFlow";
 import { StorageFaultPage } from "@/components/root/StorageFaultPage";
 import type { StorageFault } from "@/components/root/useStartup";
@@ -63,7 +63,11 @@ export function RootNavigator({ storageFault }: { storageFault: StorageFault | n
             />
           ))}
         </Stack.Navigator>
-        {!storageFault && <RecordingFlow />}
+        {!storageFault && (
+          <ContainedOverlay>
+            <RecordingFlow />
+          </ContainedOverlay>
+        )}
       </Portal.Host>
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { Linking, Platform } from "react-native";
 
 const KEEP_AWAKE_TAG = "recording";
+const reportError = ErrorUtils.getGlobalHandler();
 
 /** iOS lets an app open only its own page. */
 async function openSettings(androidPage: ActivityAction): Promise<void> {
@@ -17,4 +18,6 @@ export const system: SystemPort = {
   isBatteryRestricted: async () => Platform.OS === "android" && isBatteryOptimizationEnabledAsync(),
   openBatterySettings: () => openSettings(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS),
   keepScreenOn: (on) => (on ? activateKeepAwakeAsync : deactivateKeepAwake)(KEEP_AWAKE_TAG),
+  surviveErrors: (on) =>
+    ErrorUtils.setGlobalHandler(on ? (error) => reportError(error, false) : reportError),
 };

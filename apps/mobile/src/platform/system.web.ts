@@ -8,6 +8,9 @@ export const system: SystemPort = {
   isBatteryRestricted: async () => false,
   openBatterySettings: null,
 
+  // A page always does.
+  surviveErrors() {},
+
   async keepScreenOn(on) {
     await screenLock?.release();
     screenLock = on ? await navigator.wakeLock.request("screen") : undefined;

@@ -1,16 +1,15 @@
 import { configureStore } from "@reduxjs/toolkit";
-import createSagaMiddleware, { type Saga } from "redux-saga";
+import createSagaMiddleware from "redux-saga";
 
 import { attachDatabase } from "@/db/database";
 import { openSqlite } from "@/platform/sqlite";
 import { preferenceRepository } from "@/repositories/preferenceRepository";
 import { rootReducer, rootSagas } from "./features";
+import { keepRunning } from "./keepRunning";
 import { applyLanguage } from "./preferences";
 import { languagePreference } from "./preferences/appPreferences";
 import { preferencesLoaded } from "./preferences/preferencesSlice";
 import { quietWhileHidden } from "./quietWhileHidden";
-
-const MAX_SAGA_RESTARTS = 20;
 
 const sagas = createSagaMiddleware();
 
@@ -22,20 +21,12 @@ export const store = configureStore({
   enhancers: (defaults) => defaults({ autoBatch: false }).prepend(quietWhileHidden),
 });
 
-/** Each saga runs alone and starts again if it throws, so no fault elsewhere stops a recording. */
-function keepRunning(saga: Saga, restartsLeft = MAX_SAGA_RESTARTS): void {
-  sagas
-    .run(saga)
-    .toPromise()
-    .catch(() => restartsLeft > 0 && keepRunning(saga, restartsLeft - 1));
-}
-
 async function start(onWaitingForOtherTab: () => void): Promise<void> {
   const [connection] = await Promise.all([openSqlite(onWaitingForOtherTab), applyLanguage(null)]);
   await attachDatabase(connection);
   store.dispatch(preferencesLoaded(await preferenceRepository.readAll()));
   await applyLanguage(languagePreference.select(store.getState()));
-  for (const saga of rootSagas) keepRunning(saga);
+  for (const saga of rootSagas) void keepRunning(sagas, saga);
 }
 
 let started: Promise<void> | undefined;

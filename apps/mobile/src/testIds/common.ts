@@ -1,5 +1,6 @@
 export const commonIds = {
   back: "page.back",
+  retry: "page.retry",
   closeSheet: "sheet.close",
   notice: "notice",
   noticeOffer: "notice.offer",

@@ -30,6 +30,15 @@ jest.mock("expo-location", () => ({
   watchHeadingAsync: jest.fn(async () => ({ remove() {} })),
 }));
 
+/** React Native's own handler, which closes the app if told that an error is fatal. */
+jest.mock("@/platform/system", () => {
+  globalThis.ErrorUtils.setGlobalHandler((error, isFatal) => {
+    if (isFatal) throw error;
+  });
+  return jest.requireActual("@/platform/system");
+});
+const throwUncaught = () => ErrorUtils.getGlobalHandler()(new Error("uncaught"), true);
+
 const PATIENT = { timeout: 20_000 };
 
 const appStateListeners = new Set();
@@ -109,6 +118,7 @@ test("the whole app starts, blocks Fly without location, and records with the sc
   expect((await flightRepository.find(id)).state).toBe("recording");
   expect(await flightRepository.samplesOf(id)).toHaveLength(fixes.length);
   expect(onRender).not.toHaveBeenCalled();
+  expect(throwUncaught).not.toThrow();
 
   await setAppState("active");
   await screen.findByTestId("cockpit.recording", {}, PATIENT);
@@ -118,4 +128,5 @@ test("the whole app starts, blocks Fly without location, and records with the sc
   await screen.findByTestId("upload.sheet", {}, PATIENT);
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalled();
   expect(deactivateKeepAwake).toHaveBeenCalled();
+  expect(throwUncaught).toThrow("uncaught");
 }, 240_000);

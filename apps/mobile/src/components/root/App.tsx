@@ -6,7 +6,7 @@ import { Provider } from "react-redux";
 
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { store } from "@/store/store";
-import { Contained } from "../common/Contained";
+import { Contained, ContainedOverlay } from "../common/Contained";
 import { AlertCards } from "./AlertCards";
 import { NoticeBar } from "./NoticeBar";
 import { ThemeRoot } from "./ThemeRoot";
@@ -24,9 +24,13 @@ export function App() {
             <ThemeRoot>
               <Contained>
                 <RootNavigator key={startup} storageFault={startup === "ready" ? null : startup} />
-                <NoticeBar />
-                <AlertCards />
               </Contained>
+              <ContainedOverlay>
+                <NoticeBar />
+              </ContainedOverlay>
+              <ContainedOverlay>
+                <AlertCards />
+              </ContainedOverlay>
             </ThemeRoot>
           </SafeAreaProvider>
         </I18nextProvider>

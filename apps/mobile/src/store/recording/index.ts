@@ -2,7 +2,9 @@ import { announceRecorder, obeyCommands, recoverRecording, runPractice } from ".
 import {
   followEnd,
   keepScreenOn,
+  rememberReceiverLead,
   summariseLeftovers,
+  surviveErrors,
   warnOfFullDisk,
   warnOfLostLocation,
 } from "./reactionSagas";
@@ -15,6 +17,8 @@ export const recordingSagas = [
   runPractice,
   warnOfFullDisk,
   warnOfLostLocation,
+  rememberReceiverLead,
+  surviveErrors,
   keepScreenOn,
   followEnd,
   recoverRecording,

@@ -1,12 +1,18 @@
+import { MINUTE_MS } from "@packages/domain/time/durations";
 import { i18n } from "@packages/i18n/i18n";
 import { call, delay, put, select, takeEvery, takeLatest } from "typed-redux-saga";
 
 import { system } from "@/platform/system";
+import { isAppVisible } from "@/platform/visibility";
 import { flightRepository } from "@/repositories/flightRepository";
 import { type Alert, alertDismissed, alertRaised, noticeShown } from "../alerts/alertsSlice";
 import { holdAwake } from "./holdAwake";
 import { recorder } from "./phoneRecorder";
-import { justEndedPreference, screenOnPreference } from "./recordingPreferences";
+import {
+  justEndedPreference,
+  receiverLeadPreference,
+  screenOnPreference,
+} from "./recordingPreferences";
 import {
   locationChanged,
   recordingClosed,
@@ -51,6 +57,23 @@ export function* warnOfLostLocation() {
     warned = lost;
     yield* put(lost ? raise("sensors", "danger") : alertDismissed("sensors"));
   });
+}
+
+/** Without it, a phone whose clock is hours ahead would take a killed recording for an old one. */
+export function* rememberReceiverLead() {
+  yield* takeEvery(sampleTracked, function* ({ payload: { flight, sample, tracker } }) {
+    // In the background a fix may be minutes old when it arrives.
+    if (flight.origin !== "recorded" || tracker.fix?.t !== sample.t || !isAppVisible()) return;
+    const leadMs = sample.t - Date.now();
+    const knownMs = yield* select(receiverLeadPreference.select);
+    if (Math.abs(leadMs - knownMs) > MINUTE_MS) yield* put(receiverLeadPreference.set(leadMs));
+  });
+}
+
+export function* surviveErrors() {
+  yield* takeEvery([recordingOpened, recordingClosed], (action) =>
+    system.surviveErrors(recordingOpened.match(action)),
+  );
 }
 
 export function* keepScreenOn() {
