@@ -22,14 +22,16 @@ export function App() {
         <I18nextProvider i18n={i18n}>
           <SafeAreaProvider>
             <ThemeRoot>
-              <Contained>
-                <RootNavigator key={startup} storageFault={startup === "ready" ? null : startup} />
-              </Contained>
+              <AlertCards>
+                <Contained>
+                  <RootNavigator
+                    key={startup}
+                    storageFault={startup === "ready" ? null : startup}
+                  />
+                </Contained>
+              </AlertCards>
               <ContainedOverlay>
                 <NoticeBar />
-              </ContainedOverlay>
-              <ContainedOverlay>
-                <AlertCards />
               </ContainedOverlay>
             </ThemeRoot>
           </SafeAreaProvider>
