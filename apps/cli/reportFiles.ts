@@ -1,4 +1,4 @@
-import { readFile, stat } from "node:fs/promises";
+import { readFileSync, statSync } from "node:fs";
 
 import { InputError } from "@packages/domain/errors/inputError";
 
@@ -10,10 +10,10 @@ export type FileReader<Report> = {
 };
 
 export async function readInputFile(file: string, maxBytes: number): Promise<Uint8Array> {
-  if ((await stat(file)).size > maxBytes) {
+  if (statSync(file).size > maxBytes) {
     throw new InputError("tooLarge", `The file is over ${Math.floor(maxBytes / 1e6)} MB.`);
   }
-  return readFile(file);
+  return readFileSync(file);
 }
 
 function table(rows: (readonly string[])[]): string {

@@ -1,5 +1,5 @@
 import { spawnSync } from "node:child_process";
-import { mkdtempSync, rmSync, truncateSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -75,6 +75,12 @@ it("exports from a minute before takeoff until the landing is certain", () => {
   const times = glider("export", flight).stdout.match(/^B\d{6}/gm);
   expect([times[0], times.at(-1)]).toEqual(["B100401", "B101531"]);
   expect(glider("export", saved("c.igc", "x"))).toMatchObject({ status: 1, stdout: "" });
+});
+
+it("starts without zod, the server or the geoid's grid", () => {
+  const bundle = readFileSync("dist/flight.cjs", "utf8");
+  expect(bundle).not.toContain("ZodError");
+  expect(bundle.length).toBeLessThan(500_000);
 });
 
 describe.skipIf(!hasSamples)("real files", () => {

@@ -37,8 +37,8 @@ function taskReport(bytes: Uint8Array, fixes: Fix[] | null) {
 }
 
 function describe(report: ReturnType<typeof taskReport>): string[][] {
-  const rows = report.turnpoints.map(({ name, lat, lon, radius, role }) => [
-    role,
+  const rows = report.turnpoints.map(({ name, lat, lon, radius, role }, at, all) => [
+    at === all.length - 1 ? role.replace("turn", "goal").replace("ess", "ess, goal") : role,
     name,
     lat.toFixed(5),
     lon.toFixed(5),
@@ -58,10 +58,10 @@ function describe(report: ReturnType<typeof taskReport>): string[][] {
 export function addTaskCommand(program: Command): void {
   program
     .command("task")
-    .description("Prints the turnpoints and optimised distance of XCTrack tasks.")
+    .description("print the turnpoints and optimised distance of tasks")
     .argument("<file...>", "task files, or files that hold an XCTSK: or XCTSKZ: code")
     .option("--track <igc>", "check a flight against each task, on the flight's date")
-    .option("--json", "one line of JSON for each file")
+    .option("--json", "print one line of JSON for each file")
     .action(async (files: string[], { track, json }: { track?: string; json?: boolean }) => {
       const flight = track ? readInputFile(track, MAX_IGC_BYTES).then(readIgc) : null;
       // A refused track is then reported for each task, like any other refusal.

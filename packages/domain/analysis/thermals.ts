@@ -45,10 +45,11 @@ type Offset = { seconds: number; east: number; north: number };
 function turnOf(path: readonly Offset[]): Thermal["turn"] {
   let right = 0;
   let all = 0;
-  for (const [index, to] of path.entries()) {
+  for (let index = 2; index < path.length; index++) {
     const from = path[index - 2];
     const via = path[index - 1];
-    if (!from || !via) continue;
+    const to = path[index];
+    if (!from || !via || !to) continue;
     const bend =
       (via.north - from.north) * (to.east - via.east) -
       (via.east - from.east) * (to.north - via.north);
@@ -65,8 +66,10 @@ function driftOf(path: readonly Offset[]): Thermal["drift"] {
   let east = 0;
   let north = 0;
   let seconds = 0;
-  for (const [index, to] of path.entries()) {
-    const from = path[index - 1] ?? to;
+  for (let index = 1; index < path.length; index++) {
+    const from = path[index - 1];
+    const to = path[index];
+    if (!from || !to) continue;
     const weight = Math.sin((Math.PI * (from.seconds + to.seconds)) / (2 * duration)) ** 2;
     east += weight * (to.east - from.east);
     north += weight * (to.north - from.north);

@@ -36,7 +36,7 @@ function joinRuns(fixes: Timed[]): Run[] {
 }
 
 /**
- * Turns times of day into epoch times, in place. Only a long run of fixes can move the date on,
+ * Moves times that all lie on one day to their dates. Only a long run of fixes can move the date on,
  * so a wild timestamp is placed near its neighbours and shifts no other.
  */
 export function dateFixes(fixes: Timed[], midnight: number): void {
@@ -47,7 +47,7 @@ export function dateFixes(fixes: Timed[], midnight: number): void {
 
   const firstTrusted = timeAt(runs.find(isTrusted)?.from ?? 0);
   const leadInMs = onDayNear(firstTrusted, timeAt(0), 0) - timeAt(0);
-  let reference = midnight + (leadInMs <= LONGEST_LEAD_IN_MS ? timeAt(0) : firstTrusted);
+  let reference = midnight + ((leadInMs <= LONGEST_LEAD_IN_MS ? timeAt(0) : firstTrusted) % DAY_MS);
 
   for (const run of runs) {
     const backMs = isTrusted(run) ? LONGEST_STEP_BACK_MS : DAY_MS / 2;

@@ -1,7 +1,7 @@
 import { gnssAltitude, pressureAltitude } from "../altitude/references";
 import type { Fix } from "../track/fix";
 
-/** A fix while the file is being read: `t` is the time of day and a 00000 altitude is still 0. */
+/** A fix while the file is being read: `t` has its time of day but no date yet, and a 00000 altitude is still 0. */
 export type DraftFix = { -readonly [Field in keyof Fix]: Fix[Field] };
 
 /** Where an extension lies in a B line, as offsets; `to` is exclusive. */
@@ -12,6 +12,9 @@ export const FIX_LINE_LENGTH = 35;
 export const UNKNOWN_ACCURACY_M = 999;
 /** GSP is written in hundredths of a km/h. */
 export const GSP_PER_MS = 360;
+
+/** Any midnight will do. Were times small integers at first, dating would reshape every fix. */
+const SOME_MIDNIGHT = Date.UTC(2000, 0);
 
 const ZERO = 48;
 const MINUS = 45;
@@ -93,7 +96,7 @@ export function readFixLine(
   const heading = extension(bytes, start, end, extensions.TRT);
   return {
     kind: "fix",
-    t: (hours * 3600 + minutes * 60 + seconds) * 1000,
+    t: SOME_MIDNIGHT + (hours * 3600 + minutes * 60 + seconds) * 1000,
     lat: latSide === SOUTH ? 0 - lat : lat,
     lon: lonSide === WEST ? 0 - lon : lon,
     gnssAlt: validity === VOID && gnssM === 0 ? null : gnssAltitude(gnssM),

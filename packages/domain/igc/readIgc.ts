@@ -1,5 +1,7 @@
+import { gnssAltitude } from "../altitude/references";
 import { InputError } from "../errors/inputError";
 import { loadGeoid } from "../geo/geoid";
+import { textOf } from "../text/textOf";
 import type { Fix } from "../track/fix";
 import type { RecordingKind } from "../track/recordingKind";
 import { dateFixes } from "./fixDates";
@@ -46,12 +48,11 @@ const MAKER_LETTER = 88;
 const LONGEST_TEXT_LINE = 300;
 /** Real files have a few dozen header lines; this bounds the text decoded from a hostile one. */
 const MOST_TEXT_LINES = 5000;
+/** Over 200 m, the geoid changes by a few centimetres at most. */
+const SAME_GEOID_DEG = 0.002;
 
-/** The format asks for ASCII, but recorders write names in UTF-8 or Latin-1. */
 function lineText(bytes: Uint8Array, start: number, end: number): string {
-  const line = bytes.subarray(start, Math.min(end, start + LONGEST_TEXT_LINE));
-  const text = new TextDecoder().decode(line);
-  return text.includes("\uFFFD") ? String.fromCharCode(...line) : text;
+  return textOf(bytes.subarray(start, Math.min(end, start + LONGEST_TEXT_LINE)));
 }
 
 function lineEnd(bytes: Uint8Array, from: number): number {
@@ -130,8 +131,13 @@ async function convertToGeoid(fixes: DraftFix[]): Promise<void> {
   const ellipsoidToGnssAltitude = await loadGeoid();
   // The tracker knows a copied column by its equal values, which the conversion would hide.
   const copied = fixes.every((fix) => Object.is(fix.baroAlt, fix.gnssAlt));
+  let [lat, lon, shiftM] = [Number.POSITIVE_INFINITY, 0, 0];
   for (const fix of fixes) {
-    fix.gnssAlt = ellipsoidToGnssAltitude(fix.lat, fix.lon, fix.gnssAlt);
+    if (Math.abs(fix.lat - lat) + Math.abs(fix.lon - lon) > SAME_GEOID_DEG) {
+      ({ lat, lon } = fix);
+      shiftM = ellipsoidToGnssAltitude(lat, lon, 0) ?? 0;
+    }
+    if (fix.gnssAlt !== null) fix.gnssAlt = gnssAltitude(fix.gnssAlt + shiftM);
     if (copied) fix.baroAlt = null;
   }
 }

@@ -29,8 +29,9 @@ export function remember(recent: Recent, point: TrackPoint): Recent {
   if (newest && point.t - newest.t < SPACING_MS) return recent;
   let from = 0;
   while ((recent[from + 1]?.t ?? point.t) <= point.t - DEPTH_MS) from++;
-  const next = recent.slice(from);
-  next.push(point);
+  // Made at its final length: a push onto a copy would copy it again, at every fix.
+  const next = new Array<TrackPoint>(recent.length - from + 1);
+  for (let index = 0; index < next.length; index++) next[index] = recent[from + index] ?? point;
   return next;
 }
 

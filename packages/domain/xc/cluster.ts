@@ -10,21 +10,33 @@ export type Cluster = Place & {
   halves: readonly [Cluster, Cluster] | null;
 };
 
+function boxOf(points: readonly Point[], first: Point) {
+  const box = {
+    minX: first.x,
+    maxX: first.x,
+    minY: first.y,
+    maxY: first.y,
+    minZ: first.z,
+    maxZ: first.z,
+  };
+  for (let index = 1, count = points.length; index < count; index++) {
+    const { x, y, z } = points[index] ?? first;
+    if (x < box.minX) box.minX = x;
+    else if (x > box.maxX) box.maxX = x;
+    if (y < box.minY) box.minY = y;
+    else if (y > box.maxY) box.maxY = y;
+    if (z < box.minZ) box.minZ = z;
+    else if (z > box.maxZ) box.maxZ = z;
+  }
+  return box;
+}
+
 /** `points` are in the order flown. */
 export function clusterOf(points: readonly Point[]): Cluster {
   const first = points[0];
   const last = points[points.length - 1];
   if (!first || !last) throw new RangeError("A cluster needs a point.");
-  let { x: minX, x: maxX, y: minY, y: maxY, z: minZ, z: maxZ } = first;
-  for (let index = 1, count = points.length; index < count; index++) {
-    const { x, y, z } = points[index] ?? first;
-    if (x < minX) minX = x;
-    else if (x > maxX) maxX = x;
-    if (y < minY) minY = y;
-    else if (y > maxY) maxY = y;
-    if (z < minZ) minZ = z;
-    else if (z > maxZ) maxZ = z;
-  }
+  const { minX, maxX, minY, maxY, minZ, maxZ } = boxOf(points, first);
   return {
     x: (minX + maxX) / 2,
     y: (minY + maxY) / 2,

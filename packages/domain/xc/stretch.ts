@@ -13,15 +13,15 @@ export type Stretch = {
  * The walk never steps back, so a track that doubles back along the line strays from it. That
  * keeps the order of any two fixes when both are moved onto the line.
  */
-export function stretchOf(points: readonly Point[], from: Point, to: Point): Stretch {
+function furthestOff(points: readonly Point[], from: Point, to: Point) {
   const { x, y, z } = from;
   const lineX = to.x - x;
   const lineY = to.y - y;
   const lineZ = to.z - z;
   const lengthSquared = lineX * lineX + lineY * lineY + lineZ * lineZ || 1;
   let walked = 0;
-  let straySquared = 0;
-  let worst = from.index;
+  // Nothing may follow the loop: V8 compiles it in the first long call, before the rest has run.
+  const worst = { index: from.index, straySquared: 0 };
   for (let index = from.index + 1, end = to.index; index < end; index++) {
     const point = points[index] ?? to;
     const pointX = point.x - x;
@@ -33,13 +33,18 @@ export function stretchOf(points: readonly Point[], from: Point, to: Point): Str
     const offY = pointY - walked * lineY;
     const offZ = pointZ - walked * lineZ;
     const offSquared = offX * offX + offY * offY + offZ * offZ;
-    if (offSquared > straySquared) {
-      straySquared = offSquared;
-      worst = index;
+    if (offSquared > worst.straySquared) {
+      worst.straySquared = offSquared;
+      worst.index = index;
     }
   }
+  return worst;
+}
+
+export function stretchOf(points: readonly Point[], from: Point, to: Point): Stretch {
+  const { index, straySquared } = furthestOff(points, from, to);
   // Cutting clear of the ends keeps the number of passes over the track logarithmic.
   const margin = (to.index - from.index) >> 3;
-  const cut = Math.min(Math.max(worst, from.index + margin), to.index - margin);
+  const cut = Math.min(Math.max(index, from.index + margin), to.index - margin);
   return { from, to, strayM: Math.sqrt(straySquared), cut: points[cut] ?? to };
 }

@@ -1,0 +1,4 @@
+import { addAirspaceCommand } from "../commands/airspace";
+import { runProgram } from "../runProgram";
+
+void runProgram(addAirspaceCommand);

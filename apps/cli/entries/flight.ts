@@ -1,0 +1,4 @@
+import { addFlightCommands } from "../commands/flight";
+import { runProgram } from "../runProgram";
+
+void runProgram(addFlightCommands);

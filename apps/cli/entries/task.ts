@@ -1,0 +1,4 @@
+import { addTaskCommand } from "../commands/task";
+import { runProgram } from "../runProgram";
+
+void runProgram(addTaskCommand);
