@@ -1,5 +1,4 @@
-import { strFromU8 } from "fflate";
-
+const PIECE_BYTES = 8192;
 /** Where Windows-1252 differs from Latin-1. A phone's TextDecoder knows only UTF-8. */
 const FROM_0X80 = "€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“”•–—˜™š›œ\x9džŸ";
 
@@ -7,7 +6,11 @@ const FROM_0X80 = "€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“�
 export function textOf(bytes: Uint8Array): string {
   const text = new TextDecoder().decode(bytes);
   if (!text.includes("\uFFFD")) return text;
-  return strFromU8(bytes, true).replace(/[\x80-\x9f]/g, (control) =>
+  let latin1 = "";
+  for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+    latin1 += String.fromCharCode(...bytes.subarray(at, at + PIECE_BYTES));
+  }
+  return latin1.replace(/[\x80-\x9f]/g, (control) =>
     FROM_0X80.charAt(control.charCodeAt(0) - 0x80),
   );
 }
