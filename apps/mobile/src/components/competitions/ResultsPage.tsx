@@ -12,6 +12,7 @@ import { DeleteButton } from "../common/DeleteButton";
 import { EmptyState } from "../common/EmptyState";
 import { Page } from "../common/Page";
 import { Pending } from "../common/Pending";
+import { Text } from "../common/Text";
 import { type Membership, memberPage } from "./memberPage";
 import { RankRow } from "./RankRow";
 import { useResults } from "./useResults";
@@ -20,7 +21,7 @@ function Results(membership: Membership) {
   const { t } = useTranslation(["competitions", "common"]);
   const format = useFormat();
   const { task, loaded, busy, fault, markTrackless, withdraw } = useResults(membership);
-  const { results, judging = 0 } = loaded.data ?? {};
+  const { results, quality = 0, judging = 0 } = loaded.data ?? {};
 
   return (
     <Page title={t("results.title")} subtitle={task?.name}>
@@ -48,6 +49,11 @@ function Results(membership: Membership) {
             testID={ids.result}
           />
         ))}
+        {results?.[0] && (
+          <Text variant="caption" className="px-1">
+            {t("results.quality", { points: format.number(1000 * quality) })}
+          </Text>
+        )}
       </View>
       <FaultBanner fault={fault} />
       {judging === 0 && results?.every(({ pilotId }) => pilotId !== membership.user.id) && (

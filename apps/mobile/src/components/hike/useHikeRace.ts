@@ -1,13 +1,17 @@
 import { nextIndex } from "@packages/domain/course/progress";
 import { planOf } from "@packages/domain/task/taskPlan";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
 import { DASHES } from "@/format/format";
 import { useFormat } from "@/hooks/useFormat";
 import { useInstrument } from "@/instruments/useInstrument";
+import { alertDismissed } from "@/store/alerts/alertsSlice";
+import { useAppSelector } from "@/store/hooks";
 import { inputGiven } from "@/store/recording/recordingSlice";
-import { questions } from "@/store/tasks/courseAlerts";
+import { COURSE_ALERTS, questions } from "@/store/tasks/courseAlerts";
 import { useTaskWords } from "../tasks/useTaskWords";
 
 export function useHikeRace() {
@@ -33,6 +37,16 @@ export function useHikeRace() {
   });
   const { task, reachedT, next, late, board, signed } = race;
   const signsNext = task?.turnpoints[next]?.kind === "landSign" && !late;
+
+  // This screen has the button itself, and the card would repeat it.
+  const cardShown = useAppSelector(({ alerts }) =>
+    alerts.raised.some(({ id }) => id === COURSE_ALERTS.board),
+  );
+  useFocusEffect(
+    useCallback(() => {
+      if (cardShown) dispatch(alertDismissed(COURSE_ALERTS.board));
+    }, [cardShown, dispatch]),
+  );
 
   function stateOf(index: number): string | null {
     const achievedT = reachedT?.[index];

@@ -6,7 +6,7 @@ import Siren from "lucide-react-native/icons/siren";
 import TimerReset from "lucide-react-native/icons/timer-reset";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { messengerIds as ids } from "@/testIds/competitions";
 import { Button } from "../common/Button";
@@ -14,6 +14,9 @@ import { Input } from "../common/Input";
 import type { Membership } from "../competitions/memberPage";
 import { DriverSheet, ReopenSheet } from "./PostSheets";
 import { useComposer } from "./useMessenger";
+
+/** Two to a row on a phone held upright, so that none is out of sight. */
+const ACTION = "shrink grow basis-36 px-2 py-1";
 
 export function Composer(membership: Membership) {
   const { competition, organiser, user } = membership;
@@ -25,12 +28,13 @@ export function Composer(membership: Membership) {
 
   return (
     <View className="flex-1 gap-2">
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {organiser && (
           <Button
             variant={urgent ? "dangerSolid" : "secondary"}
             icon={Siren}
             label={t("messenger.urgent")}
+            className={ACTION}
             testID={ids.urgent}
             onPress={() => composer.setUrgent(!urgent)}
           />
@@ -40,6 +44,7 @@ export function Composer(membership: Membership) {
             variant="secondary"
             icon={TimerReset}
             label={t("messenger.reopen")}
+            className={ACTION}
             testID={ids.reopen}
             onPress={() => setSheet("reopen")}
           />
@@ -49,6 +54,7 @@ export function Composer(membership: Membership) {
           icon={MapPin}
           label={t("messenger.sendLocation")}
           busy={composer.locating}
+          className={ACTION}
           testID={ids.location}
           onPress={composer.sendLocation}
         />
@@ -56,10 +62,11 @@ export function Composer(membership: Membership) {
           variant="secondary"
           icon={Car}
           label={t("messenger.driverCard")}
+          className={ACTION}
           testID={ids.driverCard}
           onPress={() => setSheet("driver")}
         />
-      </ScrollView>
+      </View>
       <View className="flex-row items-end gap-2">
         <Input
           label={t(urgent ? "messenger.urgent" : "messenger.message")}

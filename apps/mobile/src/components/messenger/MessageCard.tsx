@@ -1,6 +1,7 @@
 import type { Competition } from "@packages/types/competition";
 import type { Message } from "@packages/types/messenger";
 import { useNavigation } from "@react-navigation/native";
+import dayjs from "dayjs";
 import Car from "lucide-react-native/icons/car";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
@@ -28,6 +29,8 @@ export function MessageCard({ entry, competition }: Props) {
   const alarming = isAlarming(entry);
   const sent = "id" in entry ? entry : null;
   const refused = "refused" in entry && entry.refused;
+  const when = (time: number) =>
+    dayjs().isSame(time, "day") ? format.time(time) : format.dateTime(time);
 
   return (
     <Card testID={ids.message} className={cn("gap-1", alarming && "border-danger bg-dangerSoft")}>
@@ -38,7 +41,7 @@ export function MessageCard({ entry, competition }: Props) {
         {alarming && <Badge accent label={t("messenger.urgent")} />}
         <Text variant="caption" className={cn(refused && "text-danger")}>
           {sent
-            ? format.dateTime(Date.parse(sent.sentAt))
+            ? when(Date.parse(sent.sentAt))
             : t(refused ? "messenger.refused" : "messenger.waiting")}
         </Text>
       </View>

@@ -1,6 +1,6 @@
 import { nextTimeOfDay } from "@packages/domain/competition/taskWindow";
 import type { Task } from "@packages/domain/task/task";
-import { gatesOf, isoTime } from "@packages/domain/task/taskDay";
+import { gatesOf, isDatedFor, isoTime } from "@packages/domain/task/taskDay";
 import { driverCardSchema } from "@packages/types/messenger";
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";
@@ -68,7 +68,14 @@ export function ReopenSheet({ tasks, post, onClose }: Props & { tasks: Task[] })
   }
 
   const form = useFormik({
-    initialValues: { index: 0, time: "" },
+    // Tomorrow's task may be published already, and is then the newest.
+    initialValues: {
+      index: Math.max(
+        0,
+        tasks.findIndex((task) => isDatedFor(task, Date.now())),
+      ),
+      time: "",
+    },
     validate: (typed) => (deadlineOf(typed) ? {} : { time: t("common:error.invalid") }),
     async onSubmit(typed) {
       const [task, deadlineT] = [tasks[typed.index], deadlineOf(typed)];
@@ -84,12 +91,6 @@ export function ReopenSheet({ tasks, post, onClose }: Props & { tasks: Task[] })
       title={t("messenger.reopen")}
       footer={<Buttons onClose={onClose} onSend={form.submitForm} />}
     >
-      <Segmented
-        choices={[...tasks.keys()]}
-        value={form.values.index}
-        labelOf={(index) => tasks[index]?.name ?? ""}
-        onChange={(index) => form.setFieldValue("index", index)}
-      />
       <Field
         form={form}
         name="time"
@@ -97,6 +98,12 @@ export function ReopenSheet({ tasks, post, onClose }: Props & { tasks: Task[] })
         hint={deadlineT ? format.dateTime(deadlineT) : undefined}
         keyboardType="numbers-and-punctuation"
         testID={ids.deadline}
+      />
+      <Segmented
+        choices={[...tasks.keys()]}
+        value={form.values.index}
+        labelOf={(index) => tasks[index]?.name ?? ""}
+        onChange={(index) => form.setFieldValue("index", index)}
       />
     </Sheet>
   );

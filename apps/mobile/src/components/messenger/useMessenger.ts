@@ -60,10 +60,12 @@ export function useComposer({ user, competition }: Membership) {
 
     async send() {
       if (!text.trim()) return;
-      // Cleared first, so that a second press sends nothing.
+      // Cleared first, so that a second press sends nothing and the next message starts afresh.
       setText("");
-      if (await post({ kind: "text", body: text, urgent })) setUrgent(false);
-      else setText(text);
+      setUrgent(false);
+      if (await post({ kind: "text", body: text, urgent })) return;
+      setText(text);
+      setUrgent(urgent);
     },
 
     async sendLocation() {

@@ -1,5 +1,5 @@
 import type { Task } from "@packages/domain/task/task";
-import { gatesOf, taskOnDayOf } from "@packages/domain/task/taskDay";
+import { deadlineOf, gatesOf, taskOnDayOf } from "@packages/domain/task/taskDay";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "@/hooks/useFormat";
@@ -16,7 +16,9 @@ export function useTaskWords() {
     summary(task: Task): string {
       const [gate] = gatesOf(taskOnDayOf(task, Date.now()));
       const when = task.anyDay ? format.time : format.dateTime;
-      return joined([t(`type.${task.type}`), gate !== undefined && when(gate)]);
+      const lastDay = task.anyDay ? null : deadlineOf(task);
+      const time = gate === undefined ? lastDay !== null && format.date(lastDay) : when(gate);
+      return joined([t(`type.${task.type}`), time]);
     },
 
     turnpoint(task: Task, index: number): string {
