@@ -7,10 +7,12 @@ import { summarySchema } from "@packages/domain/tracker/summarySchema";
 import { xcScoreSchema } from "@packages/domain/xc/xcScore";
 import * as z from "zod";
 
+import { listOf } from "./list";
 import { lineSchema } from "./text";
 
 /** About ten times a twelve-hour flight. */
 export const MAX_UPLOAD_BYTES = 30_000_000;
+export const MAX_UPLOAD_INPUTS = 2000;
 export const UPLOAD_ORIGINS = ["recorded", "imported"] as const;
 
 export const sharingSchema = z.object({
@@ -29,7 +31,7 @@ export const uploadSchema = z.object({
   guide: sharingSchema.shape.guide.default(false),
   origin: z.enum(UPLOAD_ORIGINS).default("imported"),
   taskId: taskIdSchema.nullable().default(null),
-  inputs: z.array(pilotInputSchema).max(2000).default([]),
+  inputs: listOf(pilotInputSchema, MAX_UPLOAD_INPUTS).default([]),
   igcBase64: z.string(),
 });
 

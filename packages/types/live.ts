@@ -2,9 +2,11 @@ import { VISIBILITIES } from "@packages/domain/live/visibility";
 import { flightIdSchema } from "@packages/domain/track/ids";
 import * as z from "zod";
 
+import { listOf } from "./list";
+
 /** Over two days at a fix a second. */
-const MAX_SEQ = 200_000;
-const MAX_POINTS_IN_CALL = 5000;
+export const MAX_SEQ = 200_000;
+export const MAX_POINTS_IN_CALL = 5000;
 export const MAX_PHOTO_BYTES = 10_000_000;
 export const MAX_CLIP_BYTES = 30_000_000;
 export const MAX_CLIP_SEC = 10;
@@ -38,7 +40,7 @@ const sentPointSchema = livePositionSchema.extend({
 });
 
 export const pointBatchSchema = z.object({
-  points: z.array(sentPointSchema).max(MAX_POINTS_IN_CALL),
+  points: listOf(sentPointSchema, MAX_POINTS_IN_CALL),
 });
 
 export const receiptSchema = z.object({

@@ -12,6 +12,8 @@ import { migrate as migratePostgres } from "drizzle-orm/postgres-js/migrator";
 import postgres from "postgres";
 import { lock } from "proper-lockfile";
 
+import { faultOf } from "./databaseFault";
+
 export type Db = PgDatabase<PgQueryResultHKT>;
 
 export type Database = {
@@ -23,6 +25,8 @@ export type Database = {
 
 const MIGRATION_LOCK_KEY = 8787;
 const LOCK_STALE_MS = 10_000;
+/** The driver's own wait grows to 20 s, and would outlast a restart by as much. */
+const RECONNECT_AFTER_SEC = 0.5;
 
 export async function openPostgres(url: string): Promise<Database> {
   const quiet = { onnotice: () => {} };
@@ -34,7 +38,7 @@ export async function openPostgres(url: string): Promise<Database> {
   } finally {
     await migrator.end();
   }
-  const client = postgres(url, quiet);
+  const client = postgres(url, { ...quiet, backoff: () => RECONNECT_AFTER_SEC });
   return {
     db: drizzlePostgres(client),
     listen: async (channel, onPayload) => (await client.listen(channel, onPayload)).unlisten,
@@ -71,11 +75,18 @@ async function openEmbeddedOnDisk(dataDir: string): Promise<Database> {
   return { ...database, close: () => database.close().finally(unlock) };
 }
 
-export function openDatabase(config: {
+export async function openDatabase(config: {
   DATABASE_URL?: string;
   DATA_DIR: string;
 }): Promise<Database> {
-  return config.DATABASE_URL
-    ? openPostgres(config.DATABASE_URL)
-    : openEmbeddedOnDisk(config.DATA_DIR);
+  const { DATABASE_URL, DATA_DIR } = config;
+  const opening = DATABASE_URL ? openPostgres(DATABASE_URL) : openEmbeddedOnDisk(DATA_DIR);
+  return opening.catch((error: Error) => {
+    if (error instanceof InputError) throw error;
+    const { message } = faultOf(error);
+    const advice = DATABASE_URL
+      ? "Check DATABASE_URL, and that PostgreSQL is running."
+      : `Check that ${DATA_DIR} and all in it is writable, and that the disk has room.`;
+    throw new InputError("noDatabase", `The database cannot be opened (${message}). ${advice}`);
+  });
 }

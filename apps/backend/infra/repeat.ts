@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 import type { Feature, Logger } from "../services";
+import { faultOf } from "./databaseFault";
 
 /** Background work that runs at start and again `pauseMs` after each run ends. */
 export function repeat(
@@ -14,8 +15,7 @@ export function repeat(
 
   async function loop() {
     while (!stopped.signal.aborted) {
-      // A failed query's own message holds its parameters; the cause names the fault without them.
-      await work().catch((error: Error) => logger.error(`${what} failed: ${error.cause ?? error}`));
+      await work().catch((error: Error) => logger.error(`${what} failed: ${faultOf(error)}`));
       await sleep(pauseMs, undefined, { signal: stopped.signal }).catch(() => {});
     }
   }

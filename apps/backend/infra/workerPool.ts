@@ -6,6 +6,8 @@ import { HTTPException } from "hono/http-exception";
 import workerpool from "workerpool";
 import * as z from "zod";
 
+import { serverBusy } from "./serverBusy";
+
 type Jobs = Record<string, (...args: never[]) => unknown>;
 
 export type WorkerPool<Offered extends Jobs> = {
@@ -47,9 +49,7 @@ export function createWorkerPool<Offered extends Jobs>(
 
   return {
     async run(job, ...args) {
-      if (pool.stats().pendingTasks >= maxWaiting) {
-        throw new HTTPException(503, { message: "The server is busy. Try again shortly." });
-      }
+      if (pool.stats().pendingTasks >= maxWaiting) throw serverBusy();
       try {
         return await pool.exec(job, args).timeout(timeoutMs);
       } catch (error) {

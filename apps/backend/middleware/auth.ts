@@ -79,6 +79,12 @@ export async function createAuth({ database: { db }, now }: Pick<Services, "data
     claimsOf,
     userOf,
 
+    /** For a route that strangers may call too. */
+    async viewerOf(c: Context): Promise<UserId | undefined> {
+      const token = bearerToken(c);
+      return token ? (await userOf(token)).id : undefined;
+    },
+
     issueToken: (user: { id: UserId; tokenVersion: number }) =>
       new SignJWT({ version: user.tokenVersion })
         .setProtectedHeader({ alg: "HS256" })

@@ -9,8 +9,8 @@ import {
 } from "@packages/types/account";
 import { type Context, Hono } from "hono";
 
-import type { Auth } from "../../middleware/auth";
-import type { RateLimiter, RateRule } from "../../middleware/rateLimit";
+import { type Guards, UNCACHED } from "../../middleware/guards";
+import type { RateRule } from "../../middleware/rateLimit";
 import { limitBody, validate } from "../../middleware/validate";
 import type { AccountUsecase } from "./accountUsecase";
 import type { UserRepository } from "./userRepository";
@@ -22,7 +22,7 @@ const GUESSES_FOR_EMAIL = { name: "guessEmail", max: 100, windowMs };
 const GUESSES_FROM_ADDRESS = { name: "guessAddress", max: 300, windowMs };
 const REGISTRATIONS = { name: "register", max: 500, windowMs: HOUR_MS };
 
-type Parts = { auth: Auth; limiter: RateLimiter; account: AccountUsecase; users: UserRepository };
+type Parts = Guards & { account: AccountUsecase; users: UserRepository };
 
 export function createAccountRoute({ auth, limiter, account, users }: Parts): Hono {
   const { requireUser } = auth;
@@ -54,9 +54,7 @@ export function createAccountRoute({ auth, limiter, account, users }: Parts): Ho
     .post("/auth/refresh", requireUser, smallBody, async (c) =>
       c.json(await account.signIn(c.var.user)),
     )
-    .get("/account", requireUser, (c) =>
-      c.json(userSchema.parse(c.var.user), 200, { "Cache-Control": "no-store" }),
-    )
+    .get("/account", requireUser, (c) => c.json(userSchema.parse(c.var.user), 200, UNCACHED))
     .patch("/account", requireUser, smallBody, validate("json", profileChangeSchema), async (c) =>
       c.json(userSchema.parse(await users.changeProfile(c.var.user.id, c.req.valid("json")))),
     )

@@ -4,6 +4,7 @@ import { Hono } from "hono";
 import { repeat } from "../../infra/repeat";
 import { createWorkerPool } from "../../infra/workerPool";
 import { createAuth } from "../../middleware/auth";
+import { createBodyBudget } from "../../middleware/bodyBudget";
 import { createRateLimiter } from "../../middleware/rateLimit";
 import type { Feature, Services } from "../../services";
 import { createFlightRepository } from "../flight/flightRepository";
@@ -21,6 +22,7 @@ export async function createAccountFeatures(services: Services): Promise<Feature
   const { db } = services.database;
   const auth = await createAuth(services);
   const limiter = createRateLimiter(services);
+  const guards = { auth, limiter, largeBody: createBodyBudget() };
   const mirror = createMirror(services);
 
   // Two pools, so that a long flight never keeps a pilot from signing in.
@@ -38,9 +40,9 @@ export async function createAccountFeatures(services: Services): Promise<Feature
   const flights = createFlightRepository(db);
 
   return [
-    { routes: createAccountRoute({ auth, limiter, account, users }), stop: passwords.stop },
-    { routes: createFlightRoute({ auth, limiter, flights, readers }), stop: readers.stop },
-    createLive(services, { auth, limiter, onPublic: async (id) => mirror?.enlist(id) }),
+    { routes: createAccountRoute({ ...guards, account, users }), stop: passwords.stop },
+    { routes: createFlightRoute({ ...guards, flights, readers }), stop: readers.stop },
+    createLive(services, { ...guards, onPublic: async (id) => mirror?.enlist(id) }),
     ...(mirror ? [mirror] : []),
     {
       routes: new Hono(),

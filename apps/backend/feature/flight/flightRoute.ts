@@ -11,42 +11,34 @@ import { type Context, Hono } from "hono";
 import { HTTPException } from "hono/http-exception";
 
 import type { WorkerPool } from "../../infra/workerPool";
-import { type Auth, bearerToken } from "../../middleware/auth";
-import type { RateLimiter } from "../../middleware/rateLimit";
+import { type Guards, UNCACHED } from "../../middleware/guards";
 import { limitBody, validate } from "../../middleware/validate";
 import { flightIdParam } from "./flightIdParam";
 import { type FlightRepository, serverFlightOf } from "./flightRepository";
 import type { flightJobs } from "./readUpload";
 
 const UPLOADS = { name: "uploadFlight", max: 1000, windowMs: HOUR_MS };
-const UNCACHED = { "Cache-Control": "no-store" };
 
-type Parts = {
-  auth: Auth;
-  limiter: RateLimiter;
-  flights: FlightRepository;
-  readers: WorkerPool<typeof flightJobs>;
-};
+type Parts = Guards & { flights: FlightRepository; readers: WorkerPool<typeof flightJobs> };
 
 /** Also for another pilot's private flight, whose existence is not told. */
 function noSuchFlight(): HTTPException {
   return new HTTPException(404, { message: "There is no such flight." });
 }
 
-export function createFlightRoute({ auth, limiter, flights, readers }: Parts): Hono {
+export function createFlightRoute({ auth, limiter, largeBody, flights, readers }: Parts): Hono {
   const { requireUser } = auth;
   const smallBody = limitBody(4096);
 
   async function visibleFlight(c: Context) {
-    const token = bearerToken(c);
-    const viewer = token ? await auth.userOf(token) : undefined;
-    const found = await flights.findVisible(viewer?.id, flightIdParam(c));
+    const viewerId = await auth.viewerOf(c);
+    const found = await flights.findVisible(viewerId, flightIdParam(c));
     if (!found) throw noSuchFlight();
-    return { ...found, isOwn: found.row.userId === viewer?.id };
+    return { ...found, isOwn: found.row.userId === viewerId };
   }
 
   return new Hono()
-    .post("/flights", requireUser, limitBody(MAX_UPLOAD_BYTES), async (c) => {
+    .post("/flights", requireUser, largeBody(MAX_UPLOAD_BYTES), async (c) => {
       const { user } = c.var;
       await limiter.spend(UPLOADS, user.id, c);
       const upload = await readers.run("readUpload", await c.req.arrayBuffer());

@@ -10,10 +10,24 @@ import { uploadSchema } from "@packages/types/flight";
 
 export type ReadUpload = Awaited<ReturnType<typeof readUpload>>;
 
+/** A hundred tasks of the greatest length. Parsed, a value takes a hundred times its bytes. */
+export const MAX_UPLOAD_VALUES = 60_000;
+
+/** Every JSON value but the first follows one of these marks, and Base64 holds none. */
+function hasTooManyValues(text: string): boolean {
+  const mark = /[,[{]/g;
+  for (let count = 0; mark.test(text); ) if (++count > MAX_UPLOAD_VALUES) return true;
+  return false;
+}
+
 function parseBody(body: ArrayBuffer) {
+  const text = Buffer.from(body).toString();
+  if (hasTooManyValues(text)) {
+    throw new InputError("badUpload", `The body holds over ${MAX_UPLOAD_VALUES} values.`);
+  }
   let json: unknown;
   try {
-    json = JSON.parse(Buffer.from(body).toString());
+    json = JSON.parse(text);
   } catch {
     throw new InputError("badUpload", "The body is not JSON.");
   }

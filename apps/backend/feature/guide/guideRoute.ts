@@ -2,12 +2,12 @@ import { routeOf, seasonOf } from "@packages/domain/guide/guide";
 import { taskIdSchema, taskSchema } from "@packages/domain/task/task";
 import { HOUR_MS } from "@packages/domain/time/durations";
 import { leagueQuerySchema, pageQuerySchema, recordQuerySchema } from "@packages/types/guide";
-import { type Context, Hono } from "hono";
+import { Hono } from "hono";
 import { HTTPException } from "hono/http-exception";
 import * as z from "zod";
 
 import type { Db } from "../../infra/database";
-import { type Auth, bearerToken } from "../../middleware/auth";
+import type { Auth } from "../../middleware/auth";
 import type { RateLimiter } from "../../middleware/rateLimit";
 import { limitBody, validate } from "../../middleware/validate";
 import { createRankingRepository } from "./rankingRepository";
@@ -22,14 +22,9 @@ const routeParam = validate("param", z.object({ id: taskIdSchema }));
 type Parts = { auth: Auth; limiter: RateLimiter; db: Db; now: () => number };
 
 export function createGuideRoute({ auth, limiter, db, now }: Parts): Hono {
-  const { requireUser } = auth;
+  const { requireUser, viewerOf } = auth;
   const routes = createRouteRepository(db);
   const rankings = createRankingRepository(db);
-
-  async function viewerOf(c: Context) {
-    const token = bearerToken(c);
-    return token ? (await auth.userOf(token)).id : undefined;
-  }
 
   return new Hono()
     .use("/guide/*", limitBody(MAX_BODY_BYTES), (c, next) => {

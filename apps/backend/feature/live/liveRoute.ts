@@ -1,38 +1,26 @@
 import { HOUR_MS } from "@packages/domain/time/durations";
 import type { FlightId } from "@packages/domain/track/ids";
-import {
-  followQuerySchema,
-  liveOpeningSchema,
-  pointBatchSchema,
-  publicListQuerySchema,
-} from "@packages/types/live";
+import { liveOpeningSchema, pointBatchSchema } from "@packages/types/live";
 import { Hono } from "hono";
-import { compress } from "hono/compress";
 import { HTTPException } from "hono/http-exception";
 
-import { type Auth, bearerToken } from "../../middleware/auth";
-import type { RateLimiter } from "../../middleware/rateLimit";
+import { bearerToken } from "../../middleware/auth";
+import type { Guards } from "../../middleware/guards";
 import { limitBody, validate } from "../../middleware/validate";
 import { flightIdParam } from "../flight/flightIdParam";
-import type { FollowRepository } from "./followRepository";
 import { type Ingest, sessionRefused } from "./ingest";
-import { LINK_TOKEN, noSuchLink } from "./link";
 import type { SessionRepository } from "./sessionRepository";
 
 const OPENINGS = { name: "openLive", max: 600, windowMs: HOUR_MS };
-const UNCACHED = { "Cache-Control": "no-store" };
 
-type Parts = {
-  auth: Auth;
-  limiter: RateLimiter;
+type Parts = Guards & {
   sessions: SessionRepository;
-  follow: FollowRepository;
   ingest: Ingest;
   onPublic: (flightId: FlightId) => Promise<unknown>;
 };
 
 export function createLiveRoute(parts: Parts): Hono {
-  const { auth, limiter, sessions, follow, ingest, onPublic } = parts;
+  const { auth, limiter, sessions, ingest, onPublic } = parts;
   const smallBody = limitBody(1024);
 
   return new Hono()
@@ -74,13 +62,5 @@ export function createLiveRoute(parts: Parts): Hono {
     .post("/live/:flightId/end", auth.requireUser, smallBody, async (c) => {
       if (!(await sessions.end(c.var.user.id, flightIdParam(c)))) throw sessionRefused();
       return c.body(null, 204);
-    })
-    .get("/live", validate("query", publicListQuerySchema), async (c) =>
-      c.json(await follow.listPublic(c.req.valid("query")), 200, UNCACHED),
-    )
-    .get(`/live/${LINK_TOKEN}`, validate("query", followQuerySchema), compress(), async (c) => {
-      const view = await follow.view(c.req.param("token"), c.req.valid("query"));
-      if (!view) throw noSuchLink();
-      return c.json(view, 200, UNCACHED);
     });
 }

@@ -7,9 +7,8 @@ import { HTTPException } from "hono/http-exception";
 import parseRange from "range-parser";
 import * as z from "zod";
 
-import type { Auth } from "../../middleware/auth";
-import type { RateLimiter } from "../../middleware/rateLimit";
-import { limitBody, validate } from "../../middleware/validate";
+import type { Guards } from "../../middleware/guards";
+import { validate } from "../../middleware/validate";
 import { flightIdParam } from "../flight/flightIdParam";
 import type { FollowRepository } from "./followRepository";
 import { sessionRefused } from "./ingest";
@@ -17,7 +16,7 @@ import { LINK_TOKEN, noSuchLink } from "./link";
 import type { MediaRepository } from "./mediaRepository";
 import type { SessionRepository } from "./sessionRepository";
 
-const MAX_FILES_IN_FLIGHT = 200;
+export const MAX_FILES_IN_FLIGHT = 200;
 const MEDIA_UPLOADS = { name: "uploadMedia", max: 300, windowMs: HOUR_MS };
 const SIGNATURE_BYTES = 4100;
 
@@ -43,21 +42,20 @@ async function acceptedType(content: ArrayBuffer) {
   return type;
 }
 
-type Parts = {
-  auth: Auth;
-  limiter: RateLimiter;
+type Parts = Guards & {
   sessions: SessionRepository;
   follow: FollowRepository;
   media: MediaRepository;
 };
 
-export function createMediaRoute({ auth, limiter, sessions, follow, media }: Parts): Hono {
+export function createMediaRoute(parts: Parts): Hono {
+  const { auth, limiter, largeBody, sessions, follow, media } = parts;
   return new Hono()
     .put(
       "/live/:flightId/media/:mediaId",
       auth.requireUser,
       validate("param", z.object({ mediaId: mediaIdSchema })),
-      limitBody(MAX_CLIP_BYTES),
+      largeBody(MAX_CLIP_BYTES),
       async (c) => {
         const flightId = flightIdParam(c);
         const { mediaId } = c.req.valid("param");
