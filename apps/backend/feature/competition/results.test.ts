@@ -66,6 +66,17 @@ describe("results", { timeout: 60_000 }, () => {
     expect((await results())[1]).toMatchObject({ pilot: "Pilot B", inGoal: true, late: false });
   });
 
+  it("gives the minimum distance for an upload without fixes, to members only", async () => {
+    const { path } = await createCompetition(director, [a], { rules });
+    const { task, results } = await publish(path);
+    const igcBase64 = Buffer.from("AXXX\r\nHFDTE010626\r\n").toString("base64");
+    for (const { call } of [a, b]) {
+      const upload = { id: randomUUID(), origin: "recorded", taskId: task.id, igcBase64 };
+      expect((await call("POST", "/flights", upload)).status).toBe(400);
+    }
+    expect(await results()).toMatchObject([{ pilot: "Pilot A", distanceKm: 1 }]);
+  });
+
   it("judges a track as it arrives, and again only when its task changes", async () => {
     const { path } = await createCompetition(director, [a], { rules });
     const { task, taskPath } = await publish(path);

@@ -2,12 +2,14 @@ import { users } from "@infra/drizzle/schema/account";
 import { flightFiles, flights } from "@infra/drizzle/schema/flight";
 import { liveSessions } from "@infra/drizzle/schema/live";
 import type { UserId } from "@packages/domain/live/ids";
+import type { TaskId } from "@packages/domain/task/task";
 import type { FlightId } from "@packages/domain/track/ids";
 import type { FlightListQuery, ServerFlight, Sharing } from "@packages/types/flight";
 import { and, desc, eq, ne, or } from "drizzle-orm";
 
 import type { Db } from "../../infra/database";
 import { announceAccount } from "../competition/changes";
+import { enterTrackless } from "../competition/taskRepository";
 import { lockFlight } from "./lockFlight";
 import type { ReadUpload } from "./readUpload";
 
@@ -80,6 +82,9 @@ export function createFlightRepository(db: Db) {
           .orderBy(desc(eq(flights.id, flight.id)));
         return earlier && { isNew: false, row: await share(tx, earlier, flight) };
       }),
+
+    /** A track without fixes is not stored, but earns the minimum distance in a competition. */
+    enterTrackless: (taskId: TaskId, userId: UserId) => enterTrackless(db, taskId, userId),
 
     change: (userId: UserId, id: FlightId, change: Partial<Sharing>) =>
       db.transaction(async (tx) => {

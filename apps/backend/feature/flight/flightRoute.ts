@@ -1,6 +1,7 @@
 import { promisify } from "node:util";
 import { gunzip } from "node:zlib";
 
+import { InputError } from "@packages/domain/errors/inputError";
 import { HOUR_MS } from "@packages/domain/time/durations";
 import {
   flightListQuerySchema,
@@ -42,6 +43,10 @@ export function createFlightRoute({ auth, limiter, largeBody, flights, readers }
       const { user } = c.var;
       await limiter.spend(UPLOADS, user.id, c);
       const upload = await readers.run("readUpload", await c.req.arrayBuffer());
+      if ("refusal" in upload) {
+        await flights.enterTrackless(upload.taskId, user.id);
+        throw new InputError("noFixes", upload.refusal);
+      }
       const stored = await flights.add(user.id, upload);
       if (!stored) throw new HTTPException(403, { message: "This flight is another pilot's." });
       return c.json(serverFlightOf(stored.row, user.displayName), stored.isNew ? 201 : 200);

@@ -8,7 +8,7 @@ import { trackRecording } from "@packages/domain/tracker/summary";
 import { scoreRecording } from "@packages/domain/xc/scoreRecording";
 import { uploadSchema } from "@packages/types/flight";
 
-export type ReadUpload = Awaited<ReturnType<typeof readUpload>>;
+export type ReadUpload = Awaited<ReturnType<typeof rowsOf>>;
 
 /** A hundred tasks of the greatest length. Parsed, a value takes a hundred times its bytes. */
 export const MAX_UPLOAD_VALUES = 60_000;
@@ -37,9 +37,7 @@ function parseBody(body: ArrayBuffer) {
   throw new InputError("badUpload", `${issue?.path.join(".") || "json"}: ${issue?.message}`);
 }
 
-/** Everything slow about an upload, from its raw body to the rows to store. */
-async function readUpload(body: ArrayBuffer) {
-  const { igcBase64, inputs, ...details } = parseBody(body);
+async function rowsOf({ igcBase64, inputs, ...details }: ReturnType<typeof parseBody>) {
   const igc = Buffer.from(igcBase64, "base64");
   const { fixes, kind, practice } = await readIgc(igc);
   if (practice) throw new InputError("practice", "A practice flight cannot be uploaded.");
@@ -64,6 +62,17 @@ async function readUpload(body: ArrayBuffer) {
     },
     file: { igcGzip: new Uint8Array(gzipSync(igc)), inputs },
   };
+}
+
+/** Everything slow about an upload, from its raw body to the rows to store. */
+async function readUpload(body: ArrayBuffer) {
+  const upload = parseBody(body);
+  const { origin, taskId } = upload;
+  return rowsOf(upload).catch((error: unknown) => {
+    const hasNoFixes = error instanceof InputError && error.code === "noFixes";
+    if (hasNoFixes && origin === "recorded" && taskId) return { refusal: error.message, taskId };
+    throw error;
+  });
 }
 
 export const flightJobs = { readUpload };
