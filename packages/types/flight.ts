@@ -1,3 +1,4 @@
+import { listOf } from "@packages/domain/errors/listOf";
 import { VISIBILITIES } from "@packages/domain/live/visibility";
 import { taskIdSchema } from "@packages/domain/task/task";
 import { flightIdSchema } from "@packages/domain/track/ids";
@@ -7,7 +8,6 @@ import { summarySchema } from "@packages/domain/tracker/summarySchema";
 import { xcScoreSchema } from "@packages/domain/xc/xcScore";
 import * as z from "zod";
 
-import { listOf } from "./list";
 import { lineSchema } from "./text";
 
 /** About ten times a twelve-hour flight. */

@@ -1,8 +1,7 @@
+import { listOf } from "@packages/domain/errors/listOf";
 import { VISIBILITIES } from "@packages/domain/live/visibility";
 import { flightIdSchema } from "@packages/domain/track/ids";
 import * as z from "zod";
-
-import { listOf } from "./list";
 
 /** Over two days at a fix a second. */
 export const MAX_SEQ = 200_000;

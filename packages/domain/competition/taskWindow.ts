@@ -5,6 +5,8 @@ import type { Flight } from "../track/flight";
 
 /** Pilots launch well before the first gate, and may land before it opens. */
 const LAUNCH_LEAD_MS = 8 * HOUR_MS;
+/** Pilots are still out, and answer alarms, for hours after the deadline. */
+const RETRIEVE_MS = 6 * HOUR_MS;
 const SHORTEST_FLIGHT_MS = 10 * MINUTE_MS;
 
 /** A recording that overlaps this span is on the task's day. Null for a task without times. */
@@ -19,7 +21,7 @@ export function attemptWindow(task: Task): { opensT: number; closesT: number } |
 
 export function isOnDayOf(task: Task, t: number): boolean {
   const window = attemptWindow(task);
-  return !window || (t >= window.opensT && t <= window.closesT);
+  return !window || (t >= window.opensT && t <= window.closesT + RETRIEVE_MS);
 }
 
 /**

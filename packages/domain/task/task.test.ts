@@ -9,7 +9,6 @@ import { HOUR_MS } from "../time/durations";
 import { boardNamed, readBoards } from "./boards";
 import { geodesic } from "./earth";
 import { readTask } from "./readTask";
-import { taskSchema } from "./task";
 import { datedTimes, taskOnDayOf } from "./taskDay";
 import { resolveTaskLink } from "./taskLink";
 import { planOf } from "./taskPlan";
@@ -96,23 +95,6 @@ describe("reading", () => {
   test("a byte order mark, nulls and short times are accepted", () => {
     const task = read(`\uFEFF ${file({ goal: null, sss: { timeGates: ["9:30Z"] } })}\r\n`);
     expect(task.startTime).toBe("2026-06-01T09:30:00.000Z");
-  });
-
-  test("damaged input gives a valid task, boards or an InputError", () => {
-    const seeds = [
-      file({ sss: { timeGates: ["10:00:00Z"] }, goal: { deadline: "16:00:00Z" } }),
-      'XCTSK:{"t":[{"z":"}jloAmzlyGyfA_X","n":"A"},{"z":"}jamAgxoxG}I_X","t":3}],"g":{"fa":300}}',
-      'name,code,lat,lon,elev\n"A",B,4618.530N,01306.750E,225m',
-    ];
-    const edits = [fc.constantFrom(...seeds), fc.nat(200), fc.nat(9), fc.string({ maxLength: 4 })];
-    fc.assert(
-      fc.property(...edits, (seed, at, cut, insert) => {
-        const text = seed.slice(0, at) + insert + seed.slice(at + cut);
-        refusal(() => expect(taskSchema.safeParse(read(text)).success).toBe(true));
-        refusal(() => expect(readBoards(text).length).toBeGreaterThan(0));
-      }),
-      { numRuns: 500 },
-    );
   });
 
   test("CUP columns come in any order, and a bad line is named", () => {

@@ -1,7 +1,9 @@
 import * as z from "zod";
 
+import { listOf } from "../errors/listOf";
+
 export const MAX_TURNPOINTS = 60;
-const MAX_GATES = 48;
+export const MAX_GATES = 49;
 export const MAX_NAME_LENGTH = 100;
 
 export const TASK_TYPES = ["race", "elapsed", "hikefly"] as const;
@@ -38,7 +40,7 @@ const fieldsSchema = z.object({
   type: z.enum(TASK_TYPES),
   /** The first start gate. */
   startTime: z.iso.datetime().nullable(),
-  laterGates: z.array(z.iso.datetime()).max(MAX_GATES),
+  laterGates: listOf(z.iso.datetime(), MAX_GATES - 1),
   deadline: z.iso.datetime().nullable(),
   /** The times apply on whichever day the task is flown. False for a competition's task. */
   anyDay: z.boolean(),
@@ -46,7 +48,7 @@ const fieldsSchema = z.object({
   /** The least altitude at which goal counts. A line can have one too. */
   goalAlt: altitudeSchema.nullable(),
   earthModel: z.enum(["WGS84", "FAI_SPHERE"]),
-  turnpoints: z.array(turnpointSchema).min(2).max(MAX_TURNPOINTS),
+  turnpoints: listOf(turnpointSchema, MAX_TURNPOINTS).check(z.minLength(2)),
 });
 
 const TASK_RULES = {

@@ -1,6 +1,6 @@
 const TASK_CODE = /^([a-z]{4}|[0-9a-f]{16})$/i;
 const SHARED_PAGE = /^https?:\/\/tools\.xcontest\.org\/xctsk\/load\?(?:.*&)?taskCode=(\w+)/i;
-const OWN_LINK = /\/task-import\?(?:.*&)?text=([^&#]*)/;
+const OWN_LINK = /^(?:https?|glider):[^?]*\/task-import\?(?:.*&)?text=([^&#]*)/i;
 const ESCAPED_CODE = /^XCTSK(:%7B|:\{%22|Z:)/i;
 
 function unescaped(text: string): string {
@@ -14,7 +14,7 @@ function unescaped(text: string): string {
 /** What a pilot pasted, scanned or opened: the task itself, or the address that holds it. */
 export function resolveTaskLink(given: string): { text: string } | { url: string } {
   const trimmed = given.trim();
-  const carried = /^(https?|glider):/i.test(trimmed) ? OWN_LINK.exec(trimmed)?.[1] : undefined;
+  const carried = OWN_LINK.exec(trimmed)?.[1];
   const text = carried === undefined ? trimmed : unescaped(carried);
   const code = TASK_CODE.test(text) ? text : SHARED_PAGE.exec(text)?.[1];
   if (code) return { url: `https://tools.xcontest.org/api/xctsk/load/${code.toLowerCase()}` };

@@ -4,11 +4,19 @@ import { toUint8Array } from "js-base64";
 import { MAX_TASK_BYTES, taskError } from "./taskError";
 
 /** Several times what a QR code holds. Deflate grows at most a thousandfold. */
-const MAX_COMPRESSED_LENGTH = 20_000;
+export const MAX_COMPRESSED_LENGTH = 20_000;
 const PREFIX = /^XCTSK(Z?):/i;
 
 export function isXctrackText(text: string): boolean {
   return /^\s*(XCTSKZ?:|\{)/i.test(text);
+}
+
+function unlessDamaged<Value>(read: () => Value): Value {
+  try {
+    return read();
+  } catch {
+    throw taskError("damaged");
+  }
 }
 
 /** The JSON inside a task file, an `XCTSK:` code or an `XCTSKZ:` code. */
@@ -18,11 +26,11 @@ export function unwrapXctrack(text: string): unknown {
   const compressed = Boolean(PREFIX.exec(text.trim())?.[1]);
   const body = text.trim().replace(PREFIX, "");
   if (compressed && body.length > MAX_COMPRESSED_LENGTH) throw taskError("tooLarge");
-  try {
-    return JSON.parse(compressed ? new TextDecoder().decode(unzlibSync(toUint8Array(body))) : body);
-  } catch {
-    throw taskError("damaged");
-  }
+  const json = compressed
+    ? unlessDamaged(() => new TextDecoder().decode(unzlibSync(toUint8Array(body))))
+    : body;
+  if (json.length > MAX_TASK_BYTES) throw taskError("tooLarge");
+  return unlessDamaged(() => JSON.parse(json));
 }
 
 /** The integers of a `z` string. Unlike a polyline's, each is absolute. Empty if it is damaged. */

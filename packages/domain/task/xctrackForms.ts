@@ -1,10 +1,14 @@
 import * as z from "zod";
 import { toDotPath } from "zod/v4/core";
 
-import type { Task, Turnpoint } from "./task";
+import { listOf } from "../errors/listOf";
+import { MAX_GATES, type Task, type Turnpoint } from "./task";
 import { timeOfDayMs } from "./taskDay";
 import { taskError } from "./taskError";
 import { packedIntegers, unwrapXctrack } from "./xctrackCode";
+
+/** A list of boards may be a whole region's waypoints. */
+export const MAX_WAYPOINTS = 10_000;
 
 export type XctrackPoint = Pick<Turnpoint, "name" | "lat" | "lon" | "altitude" | "role"> & {
   /** A list of waypoints has no radii. */
@@ -26,10 +30,11 @@ const text = z
   .transform((value) => String(value ?? "").trim());
 const number = z.number().nullish();
 const time = z.string().transform(timeOfDayMs).pipe(z.number());
+const gates = listOf(time, MAX_GATES).nullish();
 
 const fileForm = z.object({
   earthModel: z.enum(["WGS84", "FAI_SPHERE"]).nullish(),
-  turnpoints: z.array(
+  turnpoints: listOf(
     z.object({
       type: z.enum(["TAKEOFF", "SSS", "ESS", ""]).nullish(),
       radius: z.number(),
@@ -41,11 +46,12 @@ const fileForm = z.object({
         altSmoothed: number,
       }),
     }),
+    MAX_WAYPOINTS,
   ),
   sss: z
     .object({
       type: z.enum(["RACE", "ELAPSED-TIME"]).nullish(),
-      timeGates: z.array(time).nullish(),
+      timeGates: gates,
     })
     .nullish(),
   goal: z
@@ -59,13 +65,14 @@ const fileForm = z.object({
 
 const packedPlace = z
   .string()
+  .max(100)
   .transform(packedIntegers)
   .pipe(z.tuple([z.number(), z.number(), z.number()], z.number()));
 
 /** Each `o` is SeeYou Navigator's addition. */
 const codeForm = z.object({
   e: number,
-  t: z.array(
+  t: listOf(
     z.object({
       z: packedPlace,
       n: text,
@@ -73,8 +80,9 @@ const codeForm = z.object({
       t: number,
       o: z.object({ a1: number, l: number }).nullish(),
     }),
+    MAX_WAYPOINTS,
   ),
-  s: z.object({ t: number, g: z.array(time).nullish() }).nullish(),
+  s: z.object({ t: number, g: gates }).nullish(),
   g: z.object({ t: number, d: time.nullish(), fa: number }).nullish(),
   o: z.object({ fa: number, hf: number, h: number }).nullish(),
 });
