@@ -7,17 +7,15 @@ import { METRIC_UNITS } from "@packages/domain/units/units";
 
 import { randomToken } from "../infra/randomToken";
 import { createAuth } from "../middleware/auth";
+import type { Services } from "../services";
 import { createTestServices } from "./testServices";
 
 export type LoadRig = Awaited<ReturnType<typeof createLoadRig>>;
 
-/** A database of pilots who are all live. They are written directly, to skip hashing passwords. */
-export async function createLoadRig(count: number) {
-  const services = await createTestServices();
-  const { db } = services.database;
+/** Written directly, to skip hashing passwords. */
+export async function addAccounts(services: Services, count: number) {
   const auth = await createAuth(services);
-
-  const accounts = await db
+  const accounts = await services.database.db
     .insert(users)
     .values(
       Array.from({ length: count }, (_, index) => ({
@@ -29,15 +27,21 @@ export async function createLoadRig(count: number) {
       })),
     )
     .returning();
-  const pilots = await Promise.all(
-    accounts.map(async (user) => ({
-      userId: user.id,
-      token: await auth.issueToken(user),
-      flightId: flightIdSchema.parse(randomUUID()),
-      publicToken: randomToken(),
-      seq: 0,
-    })),
+  return Promise.all(
+    accounts.map(async (user) => ({ userId: user.id, token: await auth.issueToken(user) })),
   );
+}
+
+/** A database of pilots who are all live. */
+export async function createLoadRig(count: number) {
+  const services = await createTestServices();
+  const { db } = services.database;
+  const pilots = (await addAccounts(services, count)).map((account) => ({
+    ...account,
+    flightId: flightIdSchema.parse(randomUUID()),
+    publicToken: randomToken(),
+    seq: 0,
+  }));
   const opened = { visibility: "public", startedAt: new Date(), openedAt: new Date() } as const;
   await db.insert(liveSessions).values(pilots.map((pilot) => ({ ...pilot, ...opened })));
 

@@ -13,7 +13,7 @@ import { WebSocket } from "ws";
 
 import type { registerPilot } from "./testApi";
 
-type Pilot = Awaited<ReturnType<typeof registerPilot>>;
+type Pilot = Pick<Awaited<ReturnType<typeof registerPilot>>, "call">;
 
 export async function createCompetition(organiser: Pilot, pilots: Pilot[] = [], details = {}) {
   const { json } = await organiser.call("POST", "/competitions", { name: "Open", ...details });

@@ -14,7 +14,7 @@ import { openSession, type Session, type SessionParts } from "./messengerSession
 const HELLO_WITHIN_MS = 20 * SECOND_MS;
 const SILENT_FOR_MS = 3 * MINUTE_MS;
 const MAX_WAITING_FRAMES = 200;
-const MAX_FRAMES_A_MINUTE = 600;
+export const MAX_FRAMES_A_MINUTE = 600;
 
 function statusOf(error: unknown, logger: Logger): number {
   if (error instanceof HTTPException) return error.status;
