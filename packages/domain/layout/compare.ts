@@ -9,8 +9,13 @@ function tileKey(tile: Tile): string {
   return JSON.stringify([tile.type, tile.x, tile.y, tile.w, tile.h, settingsKey(tile)]);
 }
 
-function pageKey({ builtIn, tiles }: Page): string {
-  return JSON.stringify([builtIn, tiles.map(tileKey).sort()]);
+/** A page never changes, and the list of earlier layouts compares each with many others. */
+const pageKeys = new WeakMap<Page, string>();
+
+function pageKey(page: Page): string {
+  const key = pageKeys.get(page) ?? JSON.stringify([page.builtIn, page.tiles.map(tileKey).sort()]);
+  pageKeys.set(page, key);
+  return key;
 }
 
 export function samePage(a: Page, b: Page): boolean {

@@ -91,7 +91,9 @@ export function replace(history: History, layout: Layout, now: number): History 
 
 function saveBeforeCursor(history: History): KeptLayout | undefined {
   const { id, layout } = history.inUse;
-  return savesOf(history).find((entry) => entry.id < id && !sameLayout(entry.layout, layout));
+  return history.kept.find(
+    (entry) => entry.id < id && entry.kind === "save" && !sameLayout(entry.layout, layout),
+  );
 }
 
 export function canRestore(history: History): boolean {

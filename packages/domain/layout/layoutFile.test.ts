@@ -38,11 +38,27 @@ it.each([
   ["newer", fileOf([], 2), {}],
   ["invalid", '{"format":"glider-layout","version":1,"pages":[]}', { field: "pages" }],
   ["invalid", fileOf([{ ...tile, w: 1.5 }]), { field: "pages[0].tiles[0].w" }],
+  [
+    "invalid",
+    fileOf([{ ...tile, options: { ...Array(17).fill(true) } }]),
+    { field: "pages[0].tiles[0].options" },
+  ],
   ["offGrid", fileOf([{ ...tile, x: 3 }]), { page: 1, tile: "vario" }],
   ["offGrid", fileOf([{ ...tile, h: 0 }]), { page: 1, tile: "vario" }],
   ["overlap", fileOf([tile, { ...tile, type: "wind", y: 1 }]), { page: 1, tile: "wind" }],
 ])("refuses a bad file as %s (%#)", (code, text, details) => {
   expect(() => readLayout(text)).toThrow(expect.objectContaining({ code, details }));
+});
+
+it("refuses any other text or JSON with a reason", () => {
+  const headed = fc
+    .jsonValue()
+    .map((pages) => JSON.stringify({ format: "glider-layout", version: 1, pages }));
+  fc.assert(
+    fc.property(fc.oneof(fc.string({ unit: "binary" }), fc.json(), headed), (text) => {
+      expect(() => readLayout(text)).toThrow(InputError);
+    }),
+  );
 });
 
 it("either reads a mangled file as a valid layout or refuses it", () => {

@@ -19,7 +19,18 @@ export const LAYOUT_FAULTS = [
   "overlap",
 ] as const;
 
+/** Keeps the fullest layout within the size that can be read back, once edited or exported. */
+export const MAX_OPTIONS = { count: 16, characters: 700 };
+
 const word = z.string().min(1).max(100);
+
+const optionsSchema = z
+  .record(word, z.union([z.string().max(500), z.number(), z.boolean()]))
+  .refine(
+    (options) =>
+      Object.keys(options).length <= MAX_OPTIONS.count &&
+      JSON.stringify(options).length <= MAX_OPTIONS.characters,
+  );
 
 const tileSchema = z.object({
   type: word,
@@ -28,7 +39,7 @@ const tileSchema = z.object({
   w: z.int(),
   h: z.int(),
   unit: word.optional(),
-  options: z.record(word, z.union([z.string().max(500), z.number(), z.boolean()])).optional(),
+  options: optionsSchema.optional(),
 });
 
 const pageSchema = z.object({
