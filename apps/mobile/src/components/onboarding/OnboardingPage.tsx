@@ -27,7 +27,6 @@ export function OnboardingPage() {
       key={step}
       alone
       title={index === 0 ? t("title") : t(step)}
-      subtitle={t("step", { step: index + 1, steps: STEPS.length })}
       actions={
         <Button
           variant="quiet"
@@ -57,9 +56,14 @@ export function OnboardingPage() {
         </>
       }
     >
+      <Text variant="caption" className="-my-2 px-1">
+        {t("step", { step: index + 1, steps: STEPS.length })}
+      </Text>
       {step === "language" && (
         <>
-          <Text variant="strong">{t("language")}</Text>
+          <Text variant="strong" className="px-1">
+            {t("language")}
+          </Text>
           <LanguageChoices />
         </>
       )}
@@ -72,7 +76,7 @@ export function OnboardingPage() {
       {step === "permissions" && <PermissionChoices />}
       {step === "account" && (
         <>
-          <Text className="text-muted">{t("accountWhy")}</Text>
+          <Text className="px-1 text-muted">{t("accountWhy")}</Text>
           <SignInForm onDone={finish} />
         </>
       )}
