@@ -1,4 +1,4 @@
-import { addressOf, decimal, divided, type Fields, hex, within } from "./fields";
+import { addressOf, callSign, decimal, divided, type Fields, hex } from "./fields";
 import type { Decoded } from "./messages";
 
 const KMH_PER_MS = 3.6;
@@ -9,6 +9,8 @@ const UNITS_PER_DEGREE = { lat: 93_206, lon: 46_603 };
 const fanetAddress = (maker: number, id: number) =>
   addressOf(((maker & 0xff) << 16) | (id & 0xffff));
 
+const isOffEarth = (lat: number, lon: number) => Math.abs(lat) > 90 || Math.abs(lon) > 180;
+
 function neighbour(fields: Fields): Decoded {
   // A name may hold commas, so the fields after it are counted from the end.
   const [state, ...values] = fields.slice(-7).map((field) => decimal(field, -1000));
@@ -16,11 +18,11 @@ function neighbour(fields: Fields): Decoded {
   const [maker, id] = [hex(fields[1]), hex(fields[2])];
   if (fields.length < 11 || maker === null || id === null || lat === null || lon === null)
     return "junk";
-  if (within(lat, -90, 90) === null || within(lon, -180, 180) === null) return "junk";
+  if (isOffEarth(lat, lon)) return "junk";
   return {
     kind: "fanet",
     address: fanetAddress(maker, id),
-    name: fields.slice(3, -7).join(",") || null,
+    name: callSign(fields.slice(3, -7).join(",")),
     lat,
     lon,
     altM,
@@ -46,11 +48,8 @@ function flightOf(view: DataView) {
 
 function decodePayload(type: number, address: string, payload: Uint8Array): Decoded {
   if (type === FRAME.name) {
-    return {
-      kind: "name",
-      address,
-      name: new TextDecoder().decode(payload).replace(/\p{Cc}/gu, ""),
-    };
+    const name = callSign(new TextDecoder().decode(payload));
+    return name ? { kind: "name", address, name } : "ignored";
   }
   if (type !== FRAME.tracking && type !== FRAME.ground) return "ignored";
   const onGround = type === FRAME.ground;
@@ -58,12 +57,14 @@ function decodePayload(type: number, address: string, payload: Uint8Array): Deco
 
   const view = new DataView(payload.buffer, payload.byteOffset, payload.length);
   const int24 = (offset: number) => (view.getInt32(offset, true) << 8) >> 8;
+  const [lat, lon] = [int24(0) / UNITS_PER_DEGREE.lat, int24(3) / UNITS_PER_DEGREE.lon];
+  if (isOffEarth(lat, lon)) return "junk";
   return {
     kind: "fanet",
     address,
     name: null,
-    lat: int24(0) / UNITS_PER_DEGREE.lat,
-    lon: int24(3) / UNITS_PER_DEGREE.lon,
+    lat,
+    lon,
     onGround,
     ...(onGround ? { altM: null, speedMs: null, climbMs: null, trackDeg: null } : flightOf(view)),
   };

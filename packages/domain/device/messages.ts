@@ -53,7 +53,10 @@ export type ReceiverMessage = LatLon & { kind: "receiver"; altM: number | null }
 
 export type TrafficMessage =
   ThreatMessage | FlarmMessage | FanetMessage | NameMessage | ReceiverMessage;
-export type DeviceMessage = VarioMessage | TrafficMessage;
+/** A traffic receiver's pressure: once a second in whole feet, too coarse to replace a barometer. */
+type ReceiverPressureMessage = { kind: "receiverPressure"; hpa: number };
+
+export type DeviceMessage = VarioMessage | TrafficMessage | ReceiverPressureMessage;
 
 /** A sound line of no use to us is "ignored"; a damaged one is "junk". */
 export type Decoded = DeviceMessage | "ignored" | "junk";

@@ -1,3 +1,4 @@
+import { openReplies } from "./activeLook";
 import { decodeFanetFrame } from "./fanet";
 import type { Decoded } from "./messages";
 import { readSerial, type UnfinishedLine } from "./serialReader";
@@ -44,6 +45,14 @@ function decodePressure(bytes: Uint8Array): Decoded {
   });
 }
 
+const ACTIVELOOK = "0783b03e-8535-b5a0-7140-a304d2495cb";
+
+export const GLASSES = {
+  commands: { service: `${ACTIVELOOK}7`, characteristic: `${ACTIVELOOK}a` },
+  replies: { service: `${ACTIVELOOK}7`, characteristic: `${ACTIVELOOK}8` },
+  flowControl: { service: `${ACTIVELOOK}7`, characteristic: `${ACTIVELOOK}9` },
+} satisfies Record<string, Channel>;
+
 /** What we listen to, wherever a device has it. One link may carry a vario and traffic. */
 export const PROFILES: readonly Profile[] = [
   // HM-10 (XC Tracer), Nordic UART, Microchip (BlueFly) and Toshiba (SkyDrop).
@@ -55,14 +64,8 @@ export const PROFILES: readonly Profile[] = [
   oneValue("181a", standard("2a6d"), decodePressure),
   oneValue("1819", "fec81438-cb89-4c37-93d0-badfced4376e", decodeFanetFrame),
   oneValue("180f", standard("2a19"), ([batteryPercent]) => varioMessage({ batteryPercent })),
+  { ...GLASSES.replies, open: openReplies },
 ];
-
-const ACTIVELOOK = "0783b03e-8535-b5a0-7140-a304d2495cb";
-
-export const GLASSES = {
-  commands: { service: `${ACTIVELOOK}7`, characteristic: `${ACTIVELOOK}a` },
-  flowControl: { service: `${ACTIVELOOK}7`, characteristic: `${ACTIVELOOK}9` },
-} satisfies Record<string, Channel>;
 
 /** Glasses advertise no service, only maker's data that ends in these bytes. */
 export function advertisesGlasses(makerData: Uint8Array): boolean {

@@ -7,14 +7,15 @@ import { decodeBlueFlyLine, VARIO_SENTENCES } from "./varios";
 /** The bytes of a line that has not ended yet; null while skipping one that grew too long. */
 export type UnfinishedLine = readonly number[] | null;
 
-const MAX_LINE_BYTES = 512;
+export const MAX_LINE_BYTES = 512;
 const [LF, CR, DOLLAR, STAR] = [0x0a, 0x0d, 0x24, 0x2a];
 
 const SENTENCES = new Map<string | undefined, (fields: Fields) => Decoded>(
   Object.entries({ ...VARIO_SENTENCES, ...FLARM_SENTENCES, ...FANET_SENTENCES }),
 );
 
-const textOf = (bytes: readonly number[]) => new TextDecoder().decode(Uint8Array.from(bytes));
+const utf8 = new TextDecoder();
+const textOf = (bytes: readonly number[]) => utf8.decode(new Uint8Array(bytes));
 
 function decodeSentence(line: readonly number[]): Decoded {
   const starAt = line.lastIndexOf(STAR);

@@ -39,7 +39,7 @@ const AGES_MS = {
   flarm: { dim: 5 * SECOND_MS, gone: 30 * SECOND_MS },
   fanet: { dim: 15 * SECOND_MS, gone: 120 * SECOND_MS },
 };
-const MOST_TARGETS = 200;
+export const MOST_TARGETS = 200;
 
 const isRecent = (t: number, nowT: number) => Math.abs(nowT - t) <= AGES_MS.flarm.dim;
 const isGone = ({ system, heardT }: Target, nowT: number) =>
@@ -83,7 +83,7 @@ function named(traffic: Traffic, address: string, name: string | null): Traffic[
   if (!name || traffic.names.some((known) => known[0] === address && known[1] === name))
     return traffic.names;
   const others = traffic.names.filter((known) => known[0] !== address);
-  return [...others.slice(-MOST_TARGETS), [address, name]];
+  return [...others.slice(1 - MOST_TARGETS), [address, name]];
 }
 
 function withTarget(

@@ -6,6 +6,7 @@ export const devicesIds = {
   forget: "devices.forget",
   bluetooth: (state: string) => `devices.bluetooth.${state}`,
   glassesValue: (name: string) => `devices.glasses.${name}`,
+  brightness: "devices.brightness",
   radarTarget: "traffic.radar",
   mapTarget: "traffic.map",
 };

@@ -1,4 +1,3 @@
-import { MOST_GLASSES_ROWS } from "@packages/domain/device/activeLook";
 import type { PairedDevice } from "@packages/domain/device/pairedDevice";
 import { targetsAt } from "@packages/domain/device/traffic";
 import { SECOND_MS } from "@packages/domain/time/durations";
@@ -7,8 +6,6 @@ import { View } from "react-native";
 
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
-import { usePreference } from "@/hooks/usePreference";
-import { GLASSES_VALUES, glassesValuesPreference } from "@/store/devices/devicePreferences";
 import { useAppSelector } from "@/store/hooks";
 import { devicesIds } from "@/testIds/devices";
 import { Badge } from "../common/Badge";
@@ -16,31 +13,11 @@ import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { DeleteButton } from "../common/DeleteButton";
 import { Stat } from "../common/Stat";
-import { SwitchRow } from "../common/SwitchRow";
 import { Text } from "../common/Text";
+import { GlassesChoices } from "./GlassesChoices";
 
 const PERCENT = "%";
 const VOLTS = "V";
-
-function GlassesValues() {
-  const { t } = useTranslation("devices");
-  const [chosen, choose] = usePreference(glassesValuesPreference);
-  return (
-    <>
-      <Text variant="caption">{t("glassesHint")}</Text>
-      {GLASSES_VALUES.map((name) => (
-        <SwitchRow
-          key={name}
-          title={t(`value.${name}`)}
-          value={chosen.includes(name)}
-          disabled={!chosen.includes(name) && chosen.length >= MOST_GLASSES_ROWS}
-          onChange={(on) => choose(on ? [...chosen, name] : chosen.filter((each) => each !== name))}
-          testID={devicesIds.glassesValue(name)}
-        />
-      ))}
-    </>
-  );
-}
 
 type Props = { device: PairedDevice; onPrefer?: () => void; onForget: () => void };
 
@@ -87,7 +64,7 @@ export function DeviceCard({ device, onPrefer, onForget }: Props) {
           )
         )}
       </View>
-      {device.type === "glasses" && <GlassesValues />}
+      {device.type === "glasses" && <GlassesChoices />}
       <View className="flex-row gap-3">
         <DeleteButton
           className="flex-1"

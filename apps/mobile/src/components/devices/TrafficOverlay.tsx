@@ -1,27 +1,66 @@
+import { placeLabels } from "@packages/domain/device/blips";
+import type { SeenTarget } from "@packages/domain/device/traffic";
 import { circleRing, type LatLon } from "@packages/domain/geo/sphere";
 import type { Feature, FeatureCollection } from "geojson";
 import { useMemo } from "react";
 import { View } from "react-native";
 
 import { useFormat } from "@/hooks/useFormat";
-import { useInstrument } from "@/instruments/useInstrument";
 import { devicesIds } from "@/testIds/devices";
 import { useColors } from "@/theme/theme";
+import type { RadarView } from "../cockpit/tile/radarView";
 import { Text } from "../common/Text";
 import { GeoLayer } from "../map/GeoLayer";
 import { iconLayer } from "../map/icons";
 import { MapMarker } from "../map/MapMarker";
-import { MOST_LABELS, targetColor, targetLabel, useTargets } from "./useTargets";
+import { labelSize, MOST_LABELS, PUCK, targetColor, targetLabel } from "./targetLook";
+import { useTargets } from "./useTargets";
 
 const lonLat = ({ lat, lon }: LatLon) => [lon, lat];
 
-/** A dart where the track is known, a dot where it is withheld, and a ring where only the distance is. */
-export function TrafficOverlay() {
-  const colors = useColors();
+const LABEL_SIZE = 13;
+/** Above or below its aircraft, and failing that far enough off to clear the puck. */
+const LABEL_OFFSETS = [-25, 25, -42, 42];
+
+function Labels({ targets, view }: { targets: SeenTarget[]; view: RadarView }) {
   const format = useFormat();
+  const choices = targets.slice(0, MOST_LABELS).map((target) => {
+    const { address, position, name } = target;
+    if (!position) return [];
+    const text = [name, targetLabel(target, format)].filter(Boolean).join(" ");
+    const { x, y } = view.project(position);
+    const label = { ...labelSize(text, LABEL_SIZE), x, address, position, text };
+    return LABEL_OFFSETS.map((offset) => ({ ...label, y: y + offset, offset }));
+  });
+  return placeLabels(choices, [PUCK]).map(
+    (label) =>
+      label && (
+        <MapMarker key={label.address} position={label.position}>
+          {/* Padding, since Android cuts off what lies outside a marker. */}
+          <View
+            style={{
+              [label.offset > 0 ? "paddingTop" : "paddingBottom"]: 2 * Math.abs(label.offset),
+            }}
+            testID={devicesIds.mapTarget}
+          >
+            <Text
+              tabular
+              className="rounded-md border border-line bg-surface px-1 font-bold text-xs"
+            >
+              {label.text}
+            </Text>
+          </View>
+        </MapMarker>
+      ),
+  );
+}
+
+/** A dart where the track is known, a dot where it is withheld, and a ring where only the distance is. */
+export function TrafficOverlay({ view }: { view: RadarView }) {
+  const colors = useColors();
   const targets = useTargets();
   const needsRing = targets.some(({ position }) => !position);
-  const own = useInstrument(({ tracker }) => (needsRing ? tracker.fix : null));
+  const own = needsRing ? view.centre : null;
 
   const data = useMemo((): FeatureCollection => {
     const features = targets.flatMap((target): Feature[] => {
@@ -78,21 +117,7 @@ export function TrafficOverlay() {
           },
         ]}
       />
-      {targets.slice(0, MOST_LABELS).map(
-        (target) =>
-          target.position && (
-            <MapMarker key={target.address} position={target.position} anchor="bottom">
-              <View className="pb-4" testID={devicesIds.mapTarget}>
-                <Text
-                  tabular
-                  className="rounded-md border border-line bg-surface px-1 font-bold text-xs"
-                >
-                  {[target.name, targetLabel(target, format)].filter(Boolean).join(" ")}
-                </Text>
-              </View>
-            </MapMarker>
-          ),
-      )}
+      {targets.length > 0 && <Labels targets={targets} view={view} />}
     </>
   );
 }

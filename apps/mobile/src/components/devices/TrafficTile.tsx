@@ -10,8 +10,11 @@ import { useReading } from "@/instruments/useReading";
 import { TileFrame } from "../cockpit/tile/TileFrame";
 import { TileMessage } from "../cockpit/tile/TileMessage";
 import { TileValue } from "../cockpit/tile/TileValue";
-import { targetLabel, useTargets } from "./useTargets";
+import { targetLabel } from "./targetLook";
+import { useTargets } from "./useTargets";
 
+/** Closer than this, the distance is in metres or feet, as in an alarm. */
+const NEAR_M = 1000;
 const TONES = ["plain", "warning", "danger", "danger"] as const;
 
 /** Silence from a receiver that is not there must not read as an empty sky. */
@@ -45,7 +48,10 @@ export function TrafficTile() {
       </TileFrame>
     );
   }
-  const { value, unit } = format.distance(target.distanceM);
+  const { value, unit } =
+    (target.distanceM ?? Infinity) < NEAR_M
+      ? format.altitude(target.distanceM)
+      : format.distance(target.distanceM);
   return (
     <TileFrame
       label={hour === null ? label : `${label} · ${t("oClock", { hour })}`}

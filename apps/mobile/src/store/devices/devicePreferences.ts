@@ -1,3 +1,4 @@
+import { BRIGHTEST } from "@packages/domain/device/activeLook";
 import { pairedDeviceSchema } from "@packages/domain/device/pairedDevice";
 import * as z from "zod";
 
@@ -21,4 +22,11 @@ export const glassesValuesPreference = definePreference(
   "devices.glassesValues",
   z.array(z.enum(GLASSES_VALUES)),
   ["gnssAlt", "vario", "speed"],
+);
+
+/** Null leaves the glasses as they are. */
+export const glassesBrightnessPreference = definePreference(
+  "devices.glassesBrightness",
+  z.int().min(0).max(BRIGHTEST).nullable(),
+  null,
 );

@@ -40,6 +40,8 @@ function afterHearing(
       for (const name of ["hpa", "climbMs", "batteryPercent", "batteryVolts"] as const) {
         status[name] = message[name] ?? status[name];
       }
+    } else if (message.kind === "receiverPressure") {
+      if (!status.pressureT) status.hpa = message.hpa;
     } else if (message.kind !== "receiver") status.trafficT = t;
   }
   return status;
@@ -71,7 +73,9 @@ export const devicesSlice = createSlice({
         status: { ...state.status, [id]: afterHearing(state.status[id], payload) },
         traffic: messages.reduce(
           (traffic, message) =>
-            message.kind === "vario" ? traffic : hearTraffic(traffic, message, t, origin),
+            message.kind === "vario" || message.kind === "receiverPressure"
+              ? traffic
+              : hearTraffic(traffic, message, t, origin),
           state.traffic,
         ),
       };

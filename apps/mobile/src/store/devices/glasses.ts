@@ -1,4 +1,5 @@
 import {
+  activeLook,
   drawGlasses,
   FLOW,
   type GlassesRow,
@@ -15,7 +16,11 @@ import { DASHES, formatFor } from "@/format/format";
 import { hasFreshFix } from "@/instruments/useReading";
 import { trackerNow } from "../altitude/trackerClock";
 import { unitsPreference } from "../preferences/appPreferences";
-import { type GlassesValue, glassesValuesPreference } from "./devicePreferences";
+import {
+  type GlassesValue,
+  glassesBrightnessPreference,
+  glassesValuesPreference,
+} from "./devicePreferences";
 import { waitMs } from "./waitMs";
 
 /** A little under a second, so that with the screen off every fix ends a wait. */
@@ -67,12 +72,19 @@ function flowControlOf(link: BluetoothLink) {
 /** Draws the pilot's values once a second. While the glasses say stop, no screen is queued. */
 export function* driveGlasses(link: BluetoothLink) {
   const flow = flowControlOf(link);
+  let brightnessSent: number | null = null;
   for (;;) {
     yield* call(() => flow.open);
     const startedT = Date.now();
-    const reset = flow.mustReset ? resetGlasses() : [];
+    // The glasses report their battery by themselves only every 30 s.
+    const setUp = flow.mustReset ? [...resetGlasses(), ...activeLook.askBattery(1)] : [];
+    const brightness = yield* select(glassesBrightnessPreference.select);
+    if (brightness !== null && (flow.mustReset || brightness !== brightnessSent)) {
+      setUp.push(...activeLook.brightness(brightness));
+    }
+    brightnessSent = brightness;
     flow.mustReset = false;
-    const bytes = Uint8Array.from([...reset, ...drawGlasses(yield* select(selectRows))]);
+    const bytes = Uint8Array.from([...setUp, ...drawGlasses(yield* select(selectRows))]);
     for (let at = 0; at < bytes.length; at += link.maxWriteBytes) {
       yield* call(() => flow.open);
       yield* call(link.write, GLASSES.commands, bytes.subarray(at, at + link.maxWriteBytes));

@@ -1,8 +1,9 @@
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from "@packages/domain/geo/sphere";
 import type { Trail, TrailPoint } from "@packages/domain/tracker/trail";
 import type { FeatureCollection } from "geojson";
 import { memo, useMemo } from "react";
 
-import { useIsLive } from "@/instruments/source";
+import { InstrumentSourceContext, useIsLive } from "@/instruments/source";
 import { useInstrument } from "@/instruments/useInstrument";
 import { climbStretches } from "@/theme/climbRamp";
 import { useColors } from "@/theme/theme";
@@ -12,9 +13,13 @@ import { GeoLayer } from "../../map/GeoLayer";
 import { MapView } from "../../map/MapView";
 import { TaskOverlay } from "../../tasks/TaskOverlay";
 import { WindOverlay } from "../../wind/WindOverlay";
+import { radarView } from "../tile/radarView";
 import { PlanView, usePlanView } from "./PlanView";
+import { useMapSource } from "./useMapSource";
 
 const ZOOM = 12.5;
+/** MapLibre's world is this wide at zoom 0. */
+const TILE_DP = 512;
 const ROUND = { "line-cap": "round", "line-join": "round" } as const;
 
 const Ribbon = memo(function Ribbon({ id, points }: { id: string; points: readonly TrailPoint[] }) {
@@ -86,33 +91,43 @@ const Layers = memo(function Layers({ zoom }: { zoom: number }) {
       <TaskOverlay />
       <Track />
       {live && <WindOverlay zoom={zoom} />}
-      {live && <TrafficOverlay />}
     </>
   );
 });
 
+function metresPerDpAt(zoom: number, lat: number): number {
+  return (360 * METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / (TILE_DP * 2 ** zoom);
+}
+
+type Framing = { zoom: number; metresPerDp: number; trackUp: boolean };
+
 /** It follows the pilot and takes no touches, so that a swipe across it turns the page. */
-function FollowingMap() {
-  const { trackUp, zoomSteps } = usePlanView();
-  const { fix, bearingDeg } = useInstrument(({ tracker }) => ({
+function FollowingMap({ zoom, metresPerDp, trackUp }: Framing) {
+  const { fix, upDeg } = useInstrument(({ tracker }) => ({
     fix: tracker.fix,
-    bearingDeg: trackUp ? (tracker.motion.trackDeg ?? 0) : 0,
+    upDeg: trackUp ? (tracker.motion.trackDeg ?? 0) : 0,
   }));
   if (!fix) return null;
+  const centre = { lat: fix.lat, lon: fix.lon };
   return (
-    <MapView
-      interactive={false}
-      camera={{ center: { lat: fix.lat, lon: fix.lon }, zoom: ZOOM + zoomSteps, bearingDeg }}
-    >
-      <Layers zoom={ZOOM + zoomSteps} />
+    <MapView interactive={false} camera={{ center: centre, zoom, bearingDeg: upDeg }}>
+      <Layers zoom={zoom} />
+      <TrafficOverlay view={radarView({ centre, metresPerDp, upDeg })} />
     </MapView>
   );
 }
 
 export function MapTile() {
+  const { trackUp, zoomSteps } = usePlanView();
+  const roughLat = useInstrument(({ tracker }) => Math.round(tracker.fix?.lat ?? 0));
+  const zoom = ZOOM + zoomSteps;
+  const metresPerDp = metresPerDpAt(zoom, roughLat);
+  const source = useMapSource(metresPerDp, trackUp);
   return (
     <PlanView>
-      <FollowingMap />
+      <InstrumentSourceContext value={source}>
+        <FollowingMap zoom={zoom} metresPerDp={metresPerDp} trackUp={trackUp} />
+      </InstrumentSourceContext>
     </PlanView>
   );
 }

@@ -1,3 +1,4 @@
+import type { Spot } from "@packages/domain/device/blips";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { memo, type ReactNode } from "react";
@@ -17,6 +18,8 @@ import { useZoom } from "../useZoom";
 
 const OPTIONS = ["trackUp", "wide"] as const;
 const WIDE_STEPS = 2;
+/** With their margins. */
+const BUTTONS = { width: 64, height: 126 };
 const BUTTONS_FROM = { width: 240, height: 130 };
 
 export function PlanViewOptions({ options, onChange }: TileOptionsProps) {
@@ -40,6 +43,18 @@ export function usePlanView(): { trackUp: boolean; zoomSteps: number } {
     trackUp: options?.trackUp === true,
     zoomSteps: steps - (options?.wide ? WIDE_STEPS : 0),
   };
+}
+
+/** The top left corner of the zoom buttons, from the tile's middle. Null if it has none. */
+export function useZoomCorner(): Spot | null {
+  const { width, height } = useTile();
+  const { page } = usePage();
+  const roomy = width >= BUTTONS_FROM.width && height >= BUTTONS_FROM.height;
+  const zoomPlaced = ["zoomIn", "zoomOut"].every((zoom) =>
+    page.tiles.some(({ type }) => type === zoom),
+  );
+  if (!roomy || zoomPlaced) return null;
+  return { x: width / 2 - BUTTONS.width, y: height / 2 - BUTTONS.height };
 }
 
 const ZoomButtons = memo(function ZoomButtons() {
@@ -70,12 +85,8 @@ const ZoomButtons = memo(function ZoomButtons() {
 export function PlanView({ children }: { children: ReactNode }) {
   const { t } = useTranslation("cockpit");
   const { width, height, options } = useTile();
-  const { page } = usePage();
   const located = useInstrument(({ tracker }) => tracker.fix !== null);
-  const roomy = width >= BUTTONS_FROM.width && height >= BUTTONS_FROM.height;
-  const zoomPlaced = ["zoomIn", "zoomOut"].every((zoom) =>
-    page.tiles.some(({ type }) => type === zoom),
-  );
+  const withButtons = useZoomCorner() !== null;
 
   return (
     <View className="overflow-hidden rounded-xl bg-mapGround" style={{ width, height }}>
@@ -89,7 +100,7 @@ export function PlanView({ children }: { children: ReactNode }) {
           </Text>
         </View>
       )}
-      {located && roomy && !zoomPlaced && <ZoomButtons />}
+      {located && withButtons && <ZoomButtons />}
     </View>
   );
 }

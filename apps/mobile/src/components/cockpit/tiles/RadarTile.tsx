@@ -1,35 +1,20 @@
-import { type LatLon, offsetM, RADIANS_PER_DEGREE } from "@packages/domain/geo/sphere";
 import type { TrailPoint } from "@packages/domain/tracker/trail";
 import { useMemo } from "react";
-import Svg, { Path } from "react-native-svg";
+import Svg, { G, Path } from "react-native-svg";
 
-import { useIsLive } from "@/instruments/source";
 import { useInstrument } from "@/instruments/useInstrument";
 import { climbStretches } from "@/theme/climbRamp";
 import { useColors } from "@/theme/theme";
 import { RadarTraffic } from "../../devices/RadarTraffic";
-import type { RadarView } from "../tile/radarView";
+import { type RadarView, radarView } from "../tile/radarView";
 import { useTile } from "../tile/useTile";
-import { PlanView, usePlanView } from "./PlanView";
+import { PlanView, usePlanView, useZoomCorner } from "./PlanView";
 import { RadarBearings, RangeRings } from "./RadarScale";
 
 /** A thermalling circle is then about a thumb wide. */
 const METRES_PER_DP = 1.25;
 const RIBBON = { width: 4.5, outline: 7 };
 const STROKE = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
-
-function viewFrom(frame: Omit<RadarView, "project">): RadarView {
-  const { centre, width, height, metresPerDp, upDeg } = frame;
-  const cos = Math.cos(upDeg * RADIANS_PER_DEGREE) / metresPerDp;
-  const sin = Math.sin(upDeg * RADIANS_PER_DEGREE) / metresPerDp;
-  return {
-    ...frame,
-    project(place: LatLon) {
-      const { east, north } = offsetM(centre, place);
-      return { x: width / 2 + east * cos - north * sin, y: height / 2 - east * sin - north * cos };
-    },
-  };
-}
 
 function Ribbon({ points, view }: { points: readonly TrailPoint[]; view: RadarView }) {
   const { outline } = useColors();
@@ -59,7 +44,7 @@ function Ribbon({ points, view }: { points: readonly TrailPoint[]; view: RadarVi
 function Radar() {
   const { width, height } = useTile();
   const { trackUp, zoomSteps } = usePlanView();
-  const live = useIsLive();
+  const hiddenFrom = useZoomCorner();
   const metresPerDp = METRES_PER_DP / 2 ** zoomSteps;
   const { fix, recent, upDeg, windFromDeg } = useInstrument(({ tracker, trail }) => ({
     fix: tracker.fix,
@@ -68,17 +53,20 @@ function Radar() {
     windFromDeg: tracker.wind?.fromDeg ?? null,
   }));
   const view = useMemo(
-    () => fix && viewFrom({ centre: fix, width, height, metresPerDp, upDeg }),
-    [fix, width, height, metresPerDp, upDeg],
+    () => fix && radarView({ centre: fix, metresPerDp, upDeg }),
+    [fix, metresPerDp, upDeg],
   );
   if (!view) return null;
+  const middle = `translate(${width / 2} ${height / 2})`;
 
   return (
     <Svg width={width} height={height}>
       <RangeRings width={width} height={height} metresPerDp={metresPerDp} />
-      {recent.length > 1 && <Ribbon points={recent} view={view} />}
+      <G transform={middle}>{recent.length > 1 && <Ribbon points={recent} view={view} />}</G>
       <RadarBearings width={width} height={height} upDeg={upDeg} windFromDeg={windFromDeg} />
-      {live && <RadarTraffic view={view} />}
+      <G transform={middle}>
+        <RadarTraffic view={view} face={{ width, height, hiddenFrom }} />
+      </G>
     </Svg>
   );
 }
