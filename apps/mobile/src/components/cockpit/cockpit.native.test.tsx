@@ -4,7 +4,7 @@ import { initialTracker, stepTracker } from "@packages/domain/tracker/tracker";
 import { EMPTY_TRAIL, extendTrail } from "@packages/domain/tracker/trail";
 import { i18n, switchLanguage } from "@packages/i18n/i18n";
 import { NavigationContainer } from "@react-navigation/native";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, renderHook, screen } from "@testing-library/react-native";
 import { watchHeadingAsync } from "expo-location";
 import { Orientation } from "expo-screen-orientation";
 import { Profiler } from "react";
@@ -18,6 +18,7 @@ import { EditableGrid } from "../layout/EditableGrid";
 import { useTileEditing } from "../layout/useTileEditing";
 import { TileGrid } from "./TileGrid";
 import { cockpitTiles } from "./tiles";
+import { useMapSource } from "./tiles/useMapSource";
 
 let mockOrientation = Orientation.PORTRAIT_UP;
 jest.mock("expo-screen-orientation", () => ({
@@ -166,4 +167,25 @@ test("a screen reader can move and resize a tile", async () => {
   }
   expect(screen.getByLabelText("Vario, column 2, row 2, 2 by 3")).toBeTruthy();
   expect(editedLayout(store.getState().layout.history).pages[0].tiles).toHaveLength(9);
+});
+
+test.each([
+  ["at the usual zoom, every third fix", 9, [10, 10, 10, 13, 13, 13, 16]],
+  ["zoomed in, every fix", 2, [10, 11, 12, 13, 14, 15, 16]],
+  ["zoomed far out, every five seconds", 200, [10, 10, 10, 10, 10, 15, 15]],
+])("the map is given, %s", (_when, metresPerDp, expected) => {
+  const source = flownSource(true);
+  source.flyTo(10);
+  const { result } = renderHook(() => useMapSource(metresPerDp, false), {
+    wrapper: ({ children }) => (
+      <Provider store={store}>
+        <InstrumentSourceContext value={source}>{children}</InstrumentSourceContext>
+      </Provider>
+    ),
+  });
+  const shown = expected.map((_, later) => {
+    source.flyTo(10 + later);
+    return (result.current.read().tracker.fix.t - FIXES[0].t) / 1000;
+  });
+  expect(shown).toEqual(expected);
 });
