@@ -12,6 +12,7 @@ import { cn } from "@/theme/cn";
 import { TILE_TONES } from "../cockpit/tile/TileFrame";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
+import { ContainedOverlay } from "../common/Contained";
 import { IconButton } from "../common/IconButton";
 
 /** A long message scrolls, rather than squeeze the instruments. */
@@ -66,7 +67,7 @@ function AlertCard({ id, tone, title, body, offer }: Alert) {
  * Shows one card, the newest of the gravest, above the screens. They make room for it, so it
  * covers no instrument and no control.
  */
-export function AlertCards({ children }: { children?: ReactNode }) {
+export function AlertCards({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const raised = useAppSelector((state) => state.alerts.raised);
   const alert = raised.filter(({ tone }) => tone === "danger").at(-1) ?? raised.at(-1);
@@ -79,7 +80,9 @@ export function AlertCards({ children }: { children?: ReactNode }) {
           className="bg-ground"
           style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
         >
-          <AlertCard {...alert} />
+          <ContainedOverlay key={alert.id}>
+            <AlertCard {...alert} />
+          </ContainedOverlay>
         </View>
       )}
       <SafeAreaInsetsContext value={alert ? belowCard : insets}>{children}</SafeAreaInsetsContext>
