@@ -6,7 +6,7 @@ import { FeedError } from "./feedError";
 
 const TIMEOUT_MS = 45 * SECOND_MS;
 /** Five times the largest known reply, counted after decompression. */
-const MAX_REPLY_BYTES = 20_000_000;
+export const MAX_REPLY_BYTES = 20_000_000;
 
 type Settings = {
   /** Replaces the scheme and host of every request. */

@@ -5,7 +5,6 @@ import utc from "dayjs/plugin/utc.js";
 import * as z from "zod";
 
 import { FeedError } from "../feedError";
-import type { Report, Site } from "./feed";
 
 dayjs.extend(utc);
 dayjs.extend(customParseFormat);
@@ -44,18 +43,6 @@ export function rowsOf<Row>(schema: z.ZodType<Row>, rows: unknown): Row[] {
   });
   if (good.length === 0) throw new FeedError("The reply holds no readable station.");
   return good;
-}
-
-/** Puts readings at their stations, and skips those that the list lacks. */
-export function atSites(
-  sites: Site[],
-  readings: (Omit<Report, keyof Site> & { code: string })[],
-): Report[] {
-  const byCode = new Map(sites.map((site) => [site.code, site]));
-  return readings.flatMap((reading) => {
-    const site = byCode.get(reading.code);
-    return site ? [{ ...site, ...reading }] : [];
-  });
 }
 
 export const TEN_MINUTES = { intervalMin: 10, gustWindowMin: 10 };

@@ -3,8 +3,6 @@ import * as z from "zod";
 import { FeedError } from "../feedError";
 import type { Feed } from "./feed";
 import {
-  atSites,
-  decimal,
   isoTime,
   measured,
   metresPerSecondAsKmh,
@@ -12,25 +10,11 @@ import {
   stationCode,
   TEN_MINUTES,
 } from "./fields";
+import { atSites, siteRow } from "./sites";
 
 const BASE_URL = "https://dataset.api.hub.geosphere.at/v1/station/current/tawes-v1-10min";
 
-const activeSiteRow = z
-  .object({
-    id: stationCode,
-    name: z.string(),
-    lat: decimal,
-    lon: decimal,
-    altitude: measured,
-    is_active: z.literal(true),
-  })
-  .transform(({ id, name, lat, lon, altitude }) => ({
-    code: id,
-    name,
-    lat,
-    lon,
-    heightM: altitude,
-  }));
+const activeSiteRow = siteRow({ code: "id", heightM: "altitude" }, { is_active: z.literal(true) });
 
 const series = (value: z.ZodType<number | null>) => z.object({ data: z.array(value) }).optional();
 

@@ -2,8 +2,6 @@ import * as z from "zod";
 
 import type { Feed } from "./feed";
 import {
-  atSites,
-  decimal,
   isoTime,
   measured,
   metresPerSecondAsKmh,
@@ -11,26 +9,13 @@ import {
   stationCode,
   TEN_MINUTES,
 } from "./fields";
+import { atSites, siteRow } from "./sites";
 
 const BASE_URL = "https://servizos.meteogalicia.gal/mgrss/observacion";
 /** Wrong, and not recorded. The marker -9999 is dropped later, as any impossible value is. */
 const BAD_VALIDATION_CODES: (number | null)[] = [3, 9];
 
-const siteRow = z
-  .object({
-    idEstacion: stationCode,
-    estacion: z.string(),
-    lat: decimal,
-    lon: decimal,
-    altitude: measured,
-  })
-  .transform(({ idEstacion, estacion, lat, lon, altitude }) => ({
-    code: idEstacion,
-    name: estacion,
-    lat,
-    lon,
-    heightM: altitude,
-  }));
+const listedRow = siteRow({ code: "idEstacion", name: "estacion", heightM: "altitude" });
 
 const valueRow = z
   .object({
@@ -63,7 +48,7 @@ export const meteogalicia: Feed = {
   frozenAfterMin: 45,
   connect: ({ client }) => {
     const sites = client.daily(`${BASE_URL}/listaEstacionsMeteo.action`, {
-      parse: (text) => rowsOf(siteRow, JSON.parse(text).listaEstacionsMeteo),
+      parse: (text) => rowsOf(listedRow, JSON.parse(text).listaEstacionsMeteo),
     });
     const values = client.conditional({
       parse: (text) => rowsOf(valueRow, JSON.parse(text).listUltimos10min),

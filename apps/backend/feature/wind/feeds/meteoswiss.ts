@@ -2,26 +2,19 @@ import Papa from "papaparse";
 import * as z from "zod";
 
 import type { Feed } from "./feed";
-import { atSites, decimal, measured, rowsOf, TEN_MINUTES, utcTime } from "./fields";
+import { measured, rowsOf, TEN_MINUTES, utcTime } from "./fields";
+import { atSites, siteRow } from "./sites";
 
 const VALUES_URL = "https://data.geo.admin.ch/ch.meteoschweiz.messwerte-aktuell/VQHA80.csv";
 const STATIONS_URL = "https://data.geo.admin.ch/ch.meteoschweiz.ogd-smn/ogd-smn_meta_stations.csv";
 
-const siteRow = z
-  .object({
-    station_abbr: z.string(),
-    station_name: z.string(),
-    station_height_masl: measured,
-    station_coordinates_wgs84_lat: decimal,
-    station_coordinates_wgs84_lon: decimal,
-  })
-  .transform((row) => ({
-    code: row.station_abbr,
-    name: row.station_name,
-    lat: row.station_coordinates_wgs84_lat,
-    lon: row.station_coordinates_wgs84_lon,
-    heightM: row.station_height_masl,
-  }));
+const listedRow = siteRow({
+  code: "station_abbr",
+  name: "station_name",
+  lat: "station_coordinates_wgs84_lat",
+  lon: "station_coordinates_wgs84_lon",
+  heightM: "station_height_masl",
+});
 
 // The only feed in km/h.
 const valueRow = z
@@ -64,7 +57,7 @@ export const meteoswiss: Feed = {
   connect: ({ client }) => {
     const sites = client.daily(STATIONS_URL, {
       charset: "windows-1252",
-      parse: (text) => rowsOf(siteRow, wholeRows(text)),
+      parse: (text) => rowsOf(listedRow, wholeRows(text)),
     });
     const values = client.conditional({ parse: (text) => rowsOf(valueRow, wholeRows(text)) });
     return async () => atSites(await sites.get(), await values(VALUES_URL));

@@ -1,14 +1,13 @@
 import * as z from "zod";
 
 import type { Feed } from "./feed";
-import { atSites, decimal, isoTime, measured, metresPerSecondAsKmh, rowsOf } from "./fields";
+import { isoTime, measured, metresPerSecondAsKmh, rowsOf } from "./fields";
+import { atSites, siteRow } from "./sites";
 
 const BASE_URL = "https://measurement-api.slf.ch/public/api/imis";
 
 // `type` is left unread: snow stations measure wind too.
-const siteRow = z
-  .object({ code: z.string(), label: z.string(), lat: decimal, lon: decimal, elevation: measured })
-  .transform(({ label, elevation, ...site }) => ({ ...site, name: label, heightM: elevation }));
+const listedRow = siteRow({ name: "label", heightM: "elevation" });
 
 const valueRow = z
   .object({
@@ -35,7 +34,7 @@ export const slf: Feed = {
   frozenAfterMin: 100,
   connect: ({ client }) => {
     const sites = client.daily(`${BASE_URL}/stations`, {
-      parse: (text) => rowsOf(siteRow, JSON.parse(text)),
+      parse: (text) => rowsOf(listedRow, JSON.parse(text)),
     });
     const values = client.conditional({ parse: (text) => rowsOf(valueRow, JSON.parse(text)) });
     return async () => atSites(await sites.get(), await values(`${BASE_URL}/measurements`));
