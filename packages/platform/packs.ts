@@ -4,12 +4,15 @@ import type { MapStyle, TileProvider } from "@packages/domain/map/styles";
 /** The app's own files, in one folder for each pack. */
 export type PackFilesPort = {
   read: (packId: string, file: string) => Promise<Uint8Array | null>;
+  /** A file is whole or absent, even if the app is closed meanwhile. */
   write: (packId: string, file: string, bytes: Uint8Array) => Promise<void>;
   /** Deletes every other pack. */
   keepOnly: (packIds: string[]) => Promise<void>;
 };
 
 export type PackDownload = {
+  /** A download with the id of an unfinished one keeps what that has stored. */
+  id: string;
   cell: Cell;
   provider: TileProvider;
   /** From 0 to 1. */

@@ -37,6 +37,18 @@ export const packTileFile = ({ tileset, z, x, y }: PackTile) => `${tileset}-${z}
 
 export const providerKey = ({ origin, token }: TileProvider) => `${origin} ${token}`;
 
+/** Where a pack's next download goes: the same until it is whole, so that a retry carries on. */
+export const downloadId = (pack: Pack) =>
+  `${cellName(pack)}-${pack.kind}-${pack.stored?.storedAt ?? 0}`;
+
+/** What is in use, and what unfinished downloads have fetched so far. */
+export function idsToKeep(packs: readonly Pack[]): string[] {
+  return packs.flatMap((pack) => [
+    ...(pack.stored ? [pack.stored.id] : []),
+    ...(pack.state === "ready" ? [] : [downloadId(pack)]),
+  ]);
+}
+
 export function packTiles(cell: Cell, kind: PackKind): PackTile[] {
   const of = (tileset: Tileset, minZoom: number) =>
     tilesOf(cell, minZoom, TILESETS[tileset].packZoom).map((tile) => ({ ...tile, tileset }));

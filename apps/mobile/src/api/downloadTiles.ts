@@ -4,7 +4,6 @@ import { readTerrainRgb } from "@packages/domain/terrain/heightGrid";
 import type { DownloadedPack, PackDownload } from "@packages/platform/packs";
 import axios from "axios";
 import axiosRetry, { exponentialDelay } from "axios-retry";
-import { randomUUID } from "expo-crypto";
 
 import { packFiles } from "@/platform/packFiles";
 
@@ -38,14 +37,19 @@ async function fetchTile(tile: PackTile, { provider, signal }: PackDownload) {
 export async function downloadTiles(kind: PackKind, job: PackDownload): Promise<DownloadedPack> {
   const waiting = packTiles(job.cell, kind);
   const total = waiting.length;
-  const pack = { id: randomUUID(), bytes: 0 };
+  const pack = { id: job.id, bytes: 0 };
   let stored = 0;
+
+  async function store(tile: PackTile): Promise<Uint8Array | null> {
+    const bytes = await fetchTile(tile, job);
+    if (bytes && kind === "heights") readTerrainRgb(bytes);
+    if (bytes) await packFiles.write(pack.id, packTileFile(tile), bytes);
+    return bytes;
+  }
 
   async function work(): Promise<void> {
     for (let tile = waiting.pop(); tile; tile = waiting.pop()) {
-      const bytes = await fetchTile(tile, job);
-      if (bytes && kind === "heights") readTerrainRgb(bytes);
-      if (bytes) await packFiles.write(pack.id, packTileFile(tile), bytes);
+      const bytes = (await packFiles.read(pack.id, packTileFile(tile))) ?? (await store(tile));
       pack.bytes += bytes?.length ?? 0;
       job.onProgress(++stored / total);
     }

@@ -11,9 +11,10 @@ export const packFiles: PackFilesPort = {
   },
 
   async write(packId, name, bytes) {
-    const file = new File(root(), packId, name);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+    const draft = new File(root(), packId, `${name}.part`);
+    draft.create({ intermediates: true, overwrite: true });
+    draft.write(bytes);
+    await draft.move(new File(root(), packId, name), { overwrite: true });
   },
 
   async keepOnly(packIds) {

@@ -1,5 +1,12 @@
 import { type Cell, cellName } from "@packages/domain/map/cell";
-import { isMapStyle, type Pack, providerKey, SRTM_FILE } from "@packages/domain/map/packs";
+import {
+  downloadId,
+  idsToKeep,
+  isMapStyle,
+  type Pack,
+  providerKey,
+  SRTM_FILE,
+} from "@packages/domain/map/packs";
 import type { TileProvider } from "@packages/domain/map/styles";
 import { i18n } from "@packages/i18n/i18n";
 import type { UnknownAction } from "@reduxjs/toolkit";
@@ -36,7 +43,7 @@ async function download({ pack, provider, ...job }: Job): Promise<void> {
   try {
     if (!provider) throw new Error("No tile provider is known.");
     await packRepository.setState(pack, "downloading");
-    const request = { ...job, cell: pack, provider };
+    const request = { ...job, id: downloadId(pack), cell: pack, provider };
     const stored = await (isMapStyle(kind)
       ? mapPacks.download(kind, mapApi.styleUrl(kind), request)
       : downloadTiles(kind, request));
@@ -58,9 +65,9 @@ async function storeSrtm({ cell, bytes }: { cell: Cell; bytes: Uint8Array }): Pr
   await packRepository.complete({ ...cell, kind: "srtm" }, stored);
 }
 
-/** Removes what deleted, replaced and unfinished packs left behind. */
+/** Removes what deleted and replaced packs left behind. */
 async function sweep(): Promise<void> {
-  const ids = (await packRepository.list()).flatMap(({ stored }) => stored?.id ?? []);
+  const ids = idsToKeep(await packRepository.list());
   await Promise.allSettled([packFiles.keepOnly(ids), mapPacks.keepOnly(ids)]);
 }
 
