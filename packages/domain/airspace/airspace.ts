@@ -58,8 +58,8 @@ export function createAirspace(
           t - briefing.datedAt < DAY_MS &&
           briefing.notices.some(
             ({ centre, windows }) =>
-              windows.some(({ to }) => to > t - DAY_MS) &&
-              distanceM(place, centre) < BRIEFED_WITHIN_M,
+              distanceM(place, centre) < BRIEFED_WITHIN_M &&
+              windows.some(({ to }) => to > t - DAY_MS),
           ),
       ),
   };

@@ -10,18 +10,17 @@ const LIMIT_SLACK_M = 35;
 const MAX_ROUGH_RADIUS_M = 50 * NAUTICAL_MILE_M;
 
 /** Restrictions, navigation warnings and activated control areas; never a deactivation. */
-function restricts({ code }: Notice): boolean {
+export function restricts({ code }: Notice): boolean {
   return /^[RW].(?!CD|CN)|^A[CTZ]CA/.test(code);
 }
 
-function inForce(notices: readonly Notice[]): Notice[] {
+/** Without repeats, and without those that another replaces or cancels. */
+export function inForce(notices: readonly Notice[]): Notice[] {
   const ended = new Set(notices.map(({ fir, ends }) => fir + ends));
   const distinct = new Map(
     notices.map((notice) => [notice.id + notice.schedule + notice.text, notice]),
   );
-  return [...distinct.values()].filter(
-    (notice) => restricts(notice) && !ended.has(notice.fir + notice.id),
-  );
+  return [...distinct.values()].filter((notice) => !ended.has(notice.fir + notice.id));
 }
 
 function remarkOf({ id, schedule, text }: Notice): string {
@@ -63,20 +62,23 @@ function byDesignator(zones: readonly Zone[]): Map<string, Zone[]> {
   return named;
 }
 
+/** A zone that is given twice is active whenever either says so. */
+function merged(same: readonly [Zone, ...Zone[]]): Zone {
+  if (same.length === 1) return same[0];
+  const always = same.some(({ windows }) => windows === ALWAYS);
+  return {
+    ...same[0],
+    windows: always ? ALWAYS : same.flatMap(({ windows }) => windows),
+    byNotice: !always && same.some(({ byNotice }) => byNotice),
+    remarks: [...new Set(same.flatMap(({ remarks }) => remarks))],
+  };
+}
+
 /** The published zones, with the times that notices add to them, and the notices' own areas. */
 export function applyNotices(published: readonly Zone[], notices: readonly Notice[]): Zone[] {
-  const zones = new Map<string, Zone>();
-  /** A zone that is given twice is active whenever either says so. */
+  const zones = new Map<string, [Zone, ...Zone[]]>();
   function add(zone: Zone): void {
-    const known = zones.get(zone.id);
-    const always = known?.windows === ALWAYS || zone.windows === ALWAYS;
-    const merged = known && {
-      ...known,
-      windows: always ? ALWAYS : [...known.windows, ...zone.windows],
-      byNotice: !always && (known.byNotice || zone.byNotice),
-      remarks: [...new Set([...known.remarks, ...zone.remarks])],
-    };
-    zones.set(zone.id, merged ?? zone);
+    if (!zones.get(zone.id)?.push(zone)) zones.set(zone.id, [zone]);
   }
 
   published.forEach(add);
@@ -87,8 +89,14 @@ export function applyNotices(published: readonly Zone[], notices: readonly Notic
     const matches = designatorsIn(notice.text).flatMap(
       ({ exact, loose }) => named.get(exact) ?? named.get(loose) ?? [],
     );
+    const remarks = [remarkOf(notice)];
+    if (!restricts(notice)) {
+      // A deactivation changes no time, but the pilot can read it at its zone.
+      for (const zone of new Set(matches)) add({ ...zone, windows: [], remarks });
+      continue;
+    }
     for (const zone of new Set(matches)) {
-      add({ ...zone, windows: notice.windows, remarks: [remarkOf(notice)] });
+      add({ ...zone, windows: notice.windows, remarks });
       if (reachesBeyond(notice, zone)) add(zoneOf(notice, zone.polygon, `${zone.name} NOTAM`));
     }
     // A temporary area may name a published one only as a landmark.
@@ -100,5 +108,5 @@ export function applyNotices(published: readonly Zone[], notices: readonly Notic
     const rough = { ...zoneOf(notice, circle(notice.centre, notice.radiusM)), roughOutline: true };
     add(notice.radiusM > MAX_ROUGH_RADIUS_M ? { ...rough, type: "FIS" } : rough);
   }
-  return [...zones.values()];
+  return [...zones.values()].map(merged);
 }

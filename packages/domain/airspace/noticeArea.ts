@@ -22,14 +22,12 @@ const DESIGNATOR =
 const decimal = (text = "0") => Number(text.replace(",", "."));
 
 export function positionsIn(text: string): LatLon[] {
-  return [...text.matchAll(POSITION)]
-    .map((match) => {
-      const angle = (at: number) =>
-        (decimal(match[at]) + decimal(match[at + 1]) / 60 + decimal(match[at + 2]) / 3600) *
-        (match[at + 3] === "S" || match[at + 3] === "W" ? -1 : 1);
-      return { lat: angle(1), lon: angle(5) };
-    })
-    .filter(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180);
+  return Array.from(text.matchAll(POSITION), (match) => {
+    const angle = (at: number) =>
+      (decimal(match[at]) + decimal(match[at + 1]) / 60 + decimal(match[at + 2]) / 3600) *
+      (match[at + 3] === "S" || match[at + 3] === "W" ? -1 : 1);
+    return { lat: angle(1), lon: angle(5) };
+  }).filter(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180);
 }
 
 /**
@@ -38,10 +36,13 @@ export function positionsIn(text: string): LatLon[] {
  */
 export function designatorsIn(text: string): { exact: string; loose: string }[] {
   const [own = ""] = text.toUpperCase().split(AFTERTHOUGHT, 1);
-  return [...own.matchAll(DESIGNATOR)].map(([, state, kind, number, joined = "", apart = ""]) => {
-    const loose = `${state}${kind}${number}${joined}`;
-    return { exact: loose + apart, loose };
-  });
+  return Array.from(
+    own.matchAll(DESIGNATOR),
+    ([, state, kind, number, joined = "", apart = ""]) => {
+      const loose = `${state}${kind}${number}${joined}`;
+      return { exact: loose + apart, loose };
+    },
+  );
 }
 
 function polygons(positions: LatLon[]): Ring[] | null {
@@ -65,9 +66,9 @@ export function outlinesIn(text: string): Ring[] {
   const [centre] = positions;
   if (!centre || NOT_STRAIGHT.test(words)) return [];
 
-  const [radius, ...otherRadii] = words.matchAll(RADIUS);
+  const [radius, otherRadius] = words.matchAll(RADIUS);
   if (!radius) return words.includes("RADIUS") ? [] : (polygons(positions) ?? []);
-  if (positions.length > 1 || otherRadii.length > 0) return [];
+  if (positions.length > 1 || otherRadius) return [];
   const unit = radius[2] ?? radius[4];
   const unitM = unit === "NM" ? NAUTICAL_MILE_M : unit === "KM" ? 1000 : 1;
   return [circle(centre, decimal(radius[1] ?? radius[3]) * unitM)];

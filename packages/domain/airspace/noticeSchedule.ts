@@ -11,6 +11,11 @@ const MAX_DAYS = 1100;
 const MAX_SCHEDULE_LENGTH = 1000;
 const MAX_WINDOWS = 4000;
 const MAX_SPAN_DAYS = 31;
+/** For all the schedules of a file. Trying a rule on a day is one step, and a window is ten. */
+const MAX_STEPS = 5_000_000;
+const STEPS_PER_WINDOW = 10;
+
+export type Effort = { steps: number };
 
 type DayTest = (day: Date) => boolean;
 type Clock = (midnight: number) => number;
@@ -105,16 +110,19 @@ function windowOn(midnight: number, { start, end, endDay }: Period): ActiveWindo
   throw new RangeError("The period never ends.");
 }
 
-function expand(groups: Group[], validity: ActiveWindow): ActiveWindow[] {
+function expand(groups: Group[], validity: ActiveWindow, effort: Effort): ActiveWindow[] {
   const firstDay = Math.floor(validity.from / DAY_MS) * DAY_MS - DAY_MS;
   const horizon = Math.min(validity.to, firstDay + MAX_DAYS * DAY_MS);
   const windows: ActiveWindow[] = [];
   let midnight = firstDay;
   for (; midnight < horizon && windows.length < MAX_WINDOWS; midnight += DAY_MS) {
+    if (effort.steps > MAX_STEPS) break;
     const day = new Date(midnight);
     for (const { days, except, periods } of groups) {
+      effort.steps += 1 + days.length + except.length;
       const listed = days.length === 0 || days.some((test) => test(day));
       if (!listed || except.some((test) => test(day))) continue;
+      effort.steps += periods.length * STEPS_PER_WINDOW;
       for (const period of periods) windows.push(windowOn(midnight, period));
     }
   }
@@ -128,10 +136,11 @@ export function scheduleWindows(
   schedule: string,
   validity: ActiveWindow,
   place: LatLon,
+  effort: Effort = { steps: 0 },
 ): ActiveWindow[] | null {
   if (schedule.length > MAX_SCHEDULE_LENGTH) return null;
   try {
-    const windows = expand(readGroups(schedule, place), validity);
+    const windows = expand(readGroups(schedule, place), validity, effort);
     return windows.length > 0 ? windows : null;
   } catch {
     return null;

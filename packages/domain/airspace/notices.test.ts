@@ -1,6 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
+import { noticedObstacles, withoutEffect } from "../hazards/noticeEffects";
+import { stands } from "../obstacle/obstacle";
 import { hasSamples, readSample } from "../testing/samples";
 import { applyNotices } from "./applyNotices";
 import { scheduleWindows } from "./noticeSchedule";
@@ -12,8 +14,11 @@ const at = (time) => Date.parse(`2026-${time}Z`);
 const PLACE = { lat: 46.4, lon: 7 };
 const FEBRUARY = { from: at("02-01T00:00"), to: at("03-10T00:00") };
 
-const notice = (text, { header = "W0001/26 NOTAMN", schedule = "", upper = "FL100" } = {}) =>
-  `${header}\nQ) LSAS/QRRCA/V/BO/W/000/100/4624N00702E004\nA) LSAS B) 2602010000 C) 2602282359\n${schedule && `D) ${schedule}\n`}E) ${text}\nF) GND G) ${upper}\n`;
+const notice = (
+  text,
+  { header = "W0001/26 NOTAMN", schedule = "", upper = "FL100", code = "RRCA" } = {},
+) =>
+  `${header}\nQ) LSAS/Q${code}/V/BO/W/000/100/4624N00702E004\nA) LSAS B) 2602010000 C) 2602282359\n${schedule && `D) ${schedule}\n`}E) ${text}\nF) GND G) ${upper}\n`;
 const published = (name, activation = "AA NONE") =>
   readOpenAir(`AC R\nAN ${name}\n${activation}\nAL GND\nAH FL100\nV X=46:24:00 N 007:02:00 E\nDC 2`)
     .zones;
@@ -80,6 +85,31 @@ test("without a known zone a notice draws its vertices, its circle, or the Q cir
 test("a cancelled notice has no effect", () => {
   const cancel = notice("CNL", { header: "W0002/26 NOTAMC W0001/26" });
   expect(applied([], notice("LSR9 ACT") + cancel)).toEqual([]);
+});
+
+test("a deactivation switches nothing off, shows at its zone and is named as without effect", () => {
+  const text = notice("LSR7 NOT ACT", { code: "RRCD" });
+  const [zone] = applied(published("LS-R7", ""), text);
+  expect(isActive(zone, at("02-03T09:00"))).toBe(true);
+  expect(zone.remarks).toEqual(["W0001/26\nLSR7 NOT ACT"]);
+  expect(withoutEffect(readNotices(text).notices)).toMatchObject([{ id: "W0001/26" }]);
+});
+
+test("an obstacle notice puts up a cable or masts for as long as it holds", () => {
+  const read = (text) => readNotices(notice(text, { code: "OBCE", upper: "UNL" })).notices;
+  const ends = "462400N 0070200E - 462430N 0070230E";
+  const [cable] = noticedObstacles(read(`CABLEWAY ${ends} ELEV: 1300M/4265FT AMSL MAX HGT: 50M`));
+  expect(cable).toMatchObject({ points: { length: 2 }, topM: 1350, heightM: 50 });
+  expect(["02-10T12:00", "03-10T12:00"].map((time) => stands(cable, at(time)))).toEqual([
+    true,
+    false,
+  ]);
+  expect(noticedObstacles(read(`CRANES 100FT AGL ${ends}`))).toMatchObject([
+    { topM: null, heightM: 30.48 },
+    { topM: null, heightM: 30.48 },
+  ]);
+  expect(withoutEffect(read(`CRANE ${ends}`))).toEqual([]);
+  expect(withoutEffect(read("CRANE NEAR THE CHURCH"))).toHaveLength(1);
 });
 
 describe.skipIf(!hasSamples)("real briefings", () => {

@@ -9,7 +9,7 @@ import {
   UNLIMITED,
 } from "./limit";
 import { positionsIn } from "./noticeArea";
-import { scheduleWindows } from "./noticeSchedule";
+import { type Effort, scheduleWindows } from "./noticeSchedule";
 import type { ActiveWindow, Skipped } from "./zone";
 
 export type Notice = {
@@ -30,7 +30,7 @@ export type Notice = {
 
 export const CANCELLATION = "XXCN";
 
-const MAX_NOTICES = 10_000;
+export const MAX_NOTICES = 10_000;
 const ID = String.raw`[A-Z]\d{4}/\d\d`;
 const HEADER = new RegExp(String.raw`^\(?(?:[A-Z]{4}-)?(${ID})(?: NOTAM(?:([RC]) (${ID})|\w?)|$)`);
 const FOOTER = /^(CREATED:|SOURCE:)/;
@@ -63,7 +63,10 @@ function roughLimit(hundreds: string | undefined, open: Limit): Limit {
   return level > 0 && level < 999 ? { reference: "sea", metres: level * FLIGHT_LEVEL_M } : open;
 }
 
-function readNotice(header: RegExpExecArray, body: string, line: number): Notice | Skipped {
+type Block = { header: RegExpExecArray; line: number; lines: string[] };
+
+function readNotice({ header, line, lines }: Block, effort: Effort): Notice | Skipped {
+  const body = lines.join("\n");
   const [, id = "", action, ends = null] = header;
   const textAt = `${body} E)`.search(/\sE\)/);
   const items = itemsOf(body.slice(0, textAt));
@@ -94,13 +97,13 @@ function readNotice(header: RegExpExecArray, body: string, line: number): Notice
     floor: readLimit(limits?.[1] ?? "") ?? roughLimit(lower, SURFACE),
     ceiling: readLimit(limits?.[2] ?? "") ?? roughLimit(upper, UNLIMITED),
     schedule,
-    windows: (schedule && scheduleWindows(schedule, validity, centre)) || [validity],
+    windows: (schedule && scheduleWindows(schedule, validity, centre, effort)) || [validity],
     text: freeText.slice(0, limits?.index).trim(),
   };
 }
 
 export function readNotices(text: string): { notices: Notice[]; skipped: Skipped[] } {
-  const blocks: { header: RegExpExecArray; line: number; lines: string[] }[] = [];
+  const blocks: Block[] = [];
   text.split(/\r\n?|\n/).forEach((raw, index) => {
     const line = raw.toUpperCase().replace(/\s+/g, " ").trim();
     const header = HEADER.exec(line);
@@ -112,7 +115,8 @@ export function readNotices(text: string): { notices: Notice[]; skipped: Skipped
     throw new InputError("tooManyPoints", `The text holds over ${MAX_NOTICES} notices.`);
   }
 
-  const read = blocks.map(({ header, line, lines }) => readNotice(header, lines.join("\n"), line));
+  const effort = { steps: 0 };
+  const read = blocks.map((block) => readNotice(block, effort));
   return {
     notices: read.filter((result) => "id" in result),
     skipped: read.filter((result) => "reason" in result),

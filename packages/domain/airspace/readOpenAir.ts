@@ -14,7 +14,7 @@ import {
 } from "./zone";
 
 /** Arcs multiply a file's points; all of Europe has about a million. */
-const MAX_POINTS = 4_000_000;
+export const MAX_POINTS = 4_000_000;
 const MAX_NAME_LENGTH = 120;
 const RECORD = /^\s*(A[ACFGHLNY]|D[ABCPY]|V)(?=[\s\d]|$)/i;
 const OPENING = ["AC", "AN"];

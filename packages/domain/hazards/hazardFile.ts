@@ -1,4 +1,3 @@
-import { strFromU8 } from "fflate";
 import * as z from "zod";
 
 import { type Notice, readNotices } from "../airspace/readNotices";
@@ -6,8 +5,11 @@ import { readOpenAir } from "../airspace/readOpenAir";
 import type { Skipped, Zone } from "../airspace/zone";
 import { InputError } from "../errors/inputError";
 import { type Hotspot, readHotspots } from "../hotspot/hotspot";
+import { placesFormat } from "../map/readPlaces";
 import type { Obstacle } from "../obstacle/obstacle";
 import { readObstacles } from "../obstacle/readObstacles";
+import { textOf } from "../text/textOf";
+import { checkHazardText } from "./fileLimits";
 
 export const hazardKindSchema = z.enum(["zones", "notices", "obstacles", "hotspots"]);
 export type HazardKind = z.infer<typeof hazardKindSchema>;
@@ -35,12 +37,22 @@ export function checkHazardFileSize(sizeBytes: number): void {
   throw new InputError("tooLarge", `The file is over ${megabytes} MB.`, { megabytes });
 }
 
+function readText(kind: HazardKind, text: string): HazardFile {
+  const empty = { zones: [], notices: [], obstacles: [], hotspots: [], skipped: [] };
+  return { ...empty, ...READERS[kind](text) };
+}
+
 export function readHazardFile(kind: HazardKind, bytes: Uint8Array): HazardFile {
   checkHazardFileSize(bytes.length);
-  const text = strFromU8(bytes);
+  const text = textOf(bytes);
   if (text.includes("\0")) {
     throw new InputError("notText", "This is not UTF-8 text. Unpack it, or save it as UTF-8.");
   }
-  const empty = { zones: [], notices: [], obstacles: [], hotspots: [], skipped: [] };
-  return { ...empty, ...READERS[kind](text) };
+  checkHazardText(kind === "zones" || kind === "notices" ? kind : placesFormat(text), text);
+  return readText(kind, text);
+}
+
+/** A file that was once accepted opens, whatever the limits are now. */
+export function readStoredHazardFile(kind: HazardKind, bytes: Uint8Array): HazardFile {
+  return readText(kind, textOf(bytes));
 }

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { createAirspace } from "../airspace/airspace";
 import { readNotices } from "../airspace/readNotices";
 import { readOpenAir } from "../airspace/readOpenAir";
-import { destination } from "../geo/sphere";
+import { destination, distanceM } from "../geo/sphere";
 import { indexObstacles } from "../obstacle/obstacle";
 import { runTracker, SCRIPT_START_T, scriptedTrack } from "../testing/scriptedTrack";
 
@@ -60,6 +60,19 @@ test("a missing reference errs towards warning", () => {
   expect(
     fly(zones("AC D\nAL FL52\nAH UNL"), LEVEL, { script: { baro: false } }).warnings,
   ).toHaveLength(1);
+});
+
+test("terrain that is still being read gives no false warning, and holds none back for long", () => {
+  const low = zones("AC P\nAL GND\nAH 300m AGL");
+  const warningsIfLate = (lateFromM, lateToM) => {
+    const isGroundDue = (place) => {
+      const flownM = distanceM(START, place);
+      return flownM > lateFromM && flownM < lateToM;
+    };
+    const groundAltM = (lat, lon) => (isGroundDue({ lat, lon }) ? null : 500);
+    return fly(low, [{ sec: 90, kmh: 36 }], { isGroundDue, groundAltM }).warnings.length;
+  };
+  expect([warningsIfLate(200, 500), warningsIfLate(200, Infinity)]).toEqual([0, 1]);
 });
 
 test("an edge ahead warns once for each level, and passes after turning away", () => {

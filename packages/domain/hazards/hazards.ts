@@ -8,6 +8,7 @@ import {
   type WarningLevel,
 } from "../airspace/encounter";
 import { canWarn, isActive } from "../airspace/zone";
+import type { LatLon } from "../geo/sphere";
 import { type BoxSearch, boxAround } from "../map/boxIndex";
 import { type ObstacleAhead, obstacleAhead, type Span } from "../obstacle/obstacle";
 import { SECOND_MS } from "../time/durations";
@@ -17,6 +18,8 @@ import { pilotOf } from "./pilot";
 export type HazardEnvironment = Terrain & {
   readonly airspace?: Airspace;
   readonly obstacles?: BoxSearch<Span>;
+  /** Whether the ground here is stored, and still being read. */
+  readonly isGroundDue?: (place: LatLon) => boolean;
   readonly warnInOpenAir?: boolean;
   /** Until when, by zone id. */
   readonly silenced?: Readonly<Record<string, number>>;
@@ -26,6 +29,8 @@ type Announced = { readonly id: string; readonly level: WarningLevel; readonly t
 
 export type HazardState = {
   readonly groundM: number | null;
+  /** Since when the stored ground under the pilot is being read. */
+  readonly groundDueSince: number | null;
   /** Whether the loaded airspace speaks for this place. */
   readonly covered: boolean;
   readonly next: Encounter | null;
@@ -41,6 +46,7 @@ export type HazardEvent =
 
 export const initialHazards: HazardState = {
   groundM: null,
+  groundDueSince: null,
   covered: false,
   next: null,
   activationUnknown: false,
@@ -49,6 +55,14 @@ export const initialHazards: HazardState = {
 
 /** Longer than a thermalling turn, which points at the same edge once in every circle. */
 const HOLD_MS = 30 * SECOND_MS;
+
+/** Longer than a batch of fixes, which all come before a read ends. A read that hangs is given up. */
+const GROUND_PATIENCE_MS = 60 * SECOND_MS;
+
+/** While this holds, an approximate figure is neither shown nor sounded. */
+export function awaitsGround({ groundDueSince }: Pick<HazardState, "groundDueSince">, t: number) {
+  return groundDueSince !== null && t - groundDueSince < GROUND_PATIENCE_MS;
+}
 
 function survey({ airspace, warnInOpenAir = false, silenced }: HazardEnvironment, pilot: Pilot) {
   const encounters: Encounter[] = [];
@@ -110,18 +124,20 @@ export function stepHazards(
   const flying = flight.phase.mode === "fly";
   const obstacle = flying && env.obstacles ? obstacleAhead(env.obstacles, pilot, env) : null;
   // The most urgent comes last, so that its card and its sound are the ones on top.
-  const threats = flying ? encounters.filter(({ level }) => level > 0).reverse() : [];
+  const zones = flying ? encounters.filter(({ level }) => level > 0).reverse() : [];
+  const groundDue = pilot.groundM === null && env.isGroundDue?.(pilot);
+  const groundDueSince = groundDue ? (hazards.groundDueSince ?? pilot.t) : null;
+  const waiting = awaitsGround({ groundDueSince }, pilot.t);
+  const threats = (obstacle ? [...zones, obstacle] : zones).filter(
+    ({ approximate }) => !(waiting && approximate),
+  );
 
   return {
     groundM: pilot.groundM,
+    groundDueSince,
     covered: env.airspace?.covers(pilot) ?? false,
     next: encounters[0] ?? null,
     activationUnknown,
-    announced: announce(
-      hazards.announced,
-      obstacle ? [...threats, obstacle] : threats,
-      pilot.t,
-      events,
-    ),
+    announced: announce(hazards.announced, threats, pilot.t, events),
   };
 }

@@ -7,7 +7,9 @@ export type Place = {
   points: LatLon[];
   /** The highest of the points' own altitudes. */
   altM: number | null;
-  /** By `plainKey`. */
+  /** The same, where the points count from the ground. */
+  heightM?: number | null;
+  /** By `plainKey`. The parts of one feature share them. */
   fields: Map<string, string>;
 };
 

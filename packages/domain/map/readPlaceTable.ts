@@ -51,7 +51,7 @@ export function readPlaceTable(text: string, columns?: string[]): Place[] {
     const positions = ends
       .filter((pair, end) => end === 0 || pair.some((column) => cells[column]?.trim()))
       .map((pair) => pair.map((column) => plainNumber(cells[column])));
-    const fields = new Map(keys.map((key, column) => [key, cells[column]?.trim() ?? ""]));
+    const fields = new Map(cells.map((cell, column) => [keys[column] ?? "", cell.trim()]));
     return [placeOf(start + index + 1, positions, fields)];
   });
 }

@@ -5,7 +5,7 @@ import { InputError } from "../errors/inputError";
 import { type Place, placeOf, plainKey } from "./place";
 import { readPlaceTable } from "./readPlaceTable";
 
-const MAX_NESTING = 50;
+export const MAX_NESTING = 50;
 
 const position = z.array(z.number()).min(2);
 const line = z.array(position);
@@ -34,6 +34,7 @@ function readGeoJson(text: string): Place[] {
     throw damaged();
   }
   return (collectionSchema.safeParse(json).data?.features ?? [json]).flatMap((entry, index) => {
+    if (typeof entry !== "object" || entry === null || Array.isArray(entry)) return [];
     const feature = featureSchema.safeParse(entry).data;
     const fields = new Map<string, string>();
     for (const [key, value] of Object.entries(feature?.properties ?? {})) {
@@ -75,9 +76,7 @@ function readPlacemark(mark: unknown, index: number): Place[] {
     const positions = tuples.map((tuple) => tuple.split(",").map(Number.parseFloat));
     const place = placeOf(index + 1, positions, fields);
     if (mode === "absolute") return place;
-    const overGround = mode === "relativeToGround" && place.altM !== null;
-    const height: [string, string][] = overGround ? [["heightm", String(place.altM)]] : [];
-    return { ...place, altM: null, fields: new Map([...height, ...fields]) };
+    return { ...place, altM: null, heightM: mode === "relativeToGround" ? place.altM : null };
   });
 }
 
@@ -90,9 +89,16 @@ function readKml(text: string): Place[] {
   }
 }
 
+export type PlacesFormat = "geoJson" | "kml" | "table";
+
+export function placesFormat(text: string): PlacesFormat {
+  const first = text.trimStart()[0];
+  return first === "{" ? "geoJson" : first === "<" ? "kml" : "table";
+}
+
 /** Reads CSV, GeoJSON or KML. `columns` names those of a CSV file that has no header. */
 export function readPlaces(text: string, columns?: string[]): Place[] {
-  const content = text.trimStart();
-  if (content.startsWith("{")) return readGeoJson(content);
-  return content.startsWith("<") ? readKml(content) : readPlaceTable(text, columns);
+  const format = placesFormat(text);
+  if (format === "table") return readPlaceTable(text, columns);
+  return (format === "kml" ? readKml : readGeoJson)(text.trimStart());
 }

@@ -1,6 +1,7 @@
 import type { Pilot, WarningLevel } from "../airspace/encounter";
 import { trueAltM } from "../airspace/heights";
 import { distanceToSegment } from "../airspace/outline";
+import { type ActiveWindow, ALWAYS, isActive } from "../airspace/zone";
 import { type LatLon, offsetM, RADIANS_PER_DEGREE } from "../geo/sphere";
 import { type BoxSearch, boxAround, boxIndex } from "../map/boxIndex";
 import type { Terrain } from "../tracker/flightState";
@@ -13,7 +14,11 @@ export type Obstacle = {
   readonly topM: number | null;
   /** Above the ground. */
   readonly heightM: number | null;
+  /** When it stands, if not always. */
+  readonly windows?: readonly ActiveWindow[];
 };
+
+export const stands = ({ windows = ALWAYS }: Obstacle, t: number) => isActive({ windows }, t);
 
 /** A mast's two ends are the same point. */
 export type Span = { id: string; obstacle: Obstacle; from: LatLon; to: LatLon };
@@ -92,6 +97,7 @@ export function obstacleAhead(
   for (const span of spansIn(boxAround(pilot, pathM + SIDE_CLEARANCE_M))) {
     const distanceM = metresUntil(span, pilot, pathM);
     if (distanceM === null || (nearest && nearest.distanceM <= distanceM)) continue;
+    if (!stands(span.obstacle, pilot.t)) continue;
     const seconds = Math.min(WARN_SEC, distanceM / pilot.speedMs || 0);
     const topM = topOf(span, terrain);
     const overM = altM === null || topM === null ? null : altM - topM;

@@ -1,3 +1,4 @@
+import CRC32 from "crc-32";
 import UPNG from "upng-js";
 
 import { InputError } from "../errors/inputError";
@@ -13,8 +14,12 @@ const SRTM_SIDES = [1201, 3601];
 export const MAX_SRTM_BYTES = 2 * 3601 ** 2;
 /** Deeper than any land: both formats write their voids below this. */
 const LOWEST_LAND_M = -1000;
-const MAX_TILE_SIDE = 1024;
-const PNG_MAGIC = 0x89504e47;
+export const MAX_TILE_SIDE = 1024;
+const PNG_SIGNATURE_BYTES = 8;
+/** A chunk's length, type and checksum. */
+const CHUNK_FRAME_BYTES = 12;
+/** "IEND" */
+const LAST_CHUNK = 0x49454e44;
 
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 const landOrVoid = (metres: number) => (metres < LOWEST_LAND_M ? Number.NaN : metres);
@@ -30,13 +35,36 @@ export function readSrtm(bytes: Uint8Array): HeightGrid {
   };
 }
 
+/** The decoder checks nothing, and would turn a damaged or cut-off tile into wrong ground. */
+function isWholePng(png: Uint8Array): boolean {
+  const view = viewOf(png);
+  for (let at = PNG_SIGNATURE_BYTES; at + CHUNK_FRAME_BYTES <= png.length; ) {
+    const next = at + CHUNK_FRAME_BYTES + view.getUint32(at);
+    if (next > png.length || CRC32.buf(png.subarray(at + 4, next - 4)) !== view.getInt32(next - 4))
+      break;
+    if (view.getUint32(at + 4) === LAST_CHUNK) return true;
+    at = next;
+  }
+  return false;
+}
+
+const notTile = () => new InputError("notTerrainTile", "This is not a whole terrain-RGB tile.");
+
+function pixelsOf(png: Uint8Array): ArrayBuffer {
+  try {
+    return UPNG.toRGBA8(UPNG.decode(new Uint8Array(png).buffer))[0] ?? new ArrayBuffer(0);
+  } catch {
+    throw notTile();
+  }
+}
+
 export function readTerrainRgb(png: Uint8Array): HeightGrid {
   const header = viewOf(png);
-  const side = png.length > 32 && header.getUint32(0) === PNG_MAGIC ? header.getUint32(16) : 0;
+  const side = png.length > 32 && isWholePng(png) ? header.getUint32(16) : 0;
   if (side < 2 || side > MAX_TILE_SIDE || header.getUint32(20) !== side) {
-    throw new InputError("notTerrainTile", "This is not a terrain-RGB tile.");
+    throw notTile();
   }
-  const [rgba = new ArrayBuffer(0)] = UPNG.toRGBA8(UPNG.decode(new Uint8Array(png).buffer));
+  const rgba = pixelsOf(png);
   const view = new DataView(rgba);
   return {
     side,

@@ -1,8 +1,12 @@
+import fc from "fast-check";
+import { zipSync } from "fflate";
 import { describe, expect, test } from "vitest";
 
+import { InputError } from "../errors/inputError";
 import { cellAt, cellName, cellNamedIn } from "../map/cell";
 import { needsRefresh, packTiles, providerKey } from "../map/packs";
 import { hasSamples, readSample } from "../testing/samples";
+import { writePng } from "../testing/writePng";
 import { DAY_MS } from "../time/durations";
 import { readSrtm, readTerrainRgb } from "./heightGrid";
 import { readSrtmFile } from "./readSrtmFile";
@@ -34,6 +38,44 @@ test("a void, a damaged file and a place without a pack are unknown", async () =
   const terrain = createTerrain(packs, async () => file);
   const places = [46.2, 46.5001, 47.5, 48.5].map((lat) => ({ lat, lon: 7.5 }));
   expect(await terrain.heightsAlong(places)).toEqual([1000, null, null, null]);
+});
+
+const damaged = (whole) =>
+  fc.oneof(
+    fc.uint8Array(),
+    fc.nat(whole.length).map((length) => whole.subarray(0, length)),
+    fc
+      .tuple(fc.nat(whole.length - 1), fc.nat(255))
+      .map(([at, byte]) => Uint8Array.from(whole).fill(byte, at, at + 1)),
+  );
+
+test("a damaged tile gives its own heights or an InputError", () => {
+  const png = writePng(8, (x, y) => [1, 157, x * y, 255]);
+  const heights = (grid) => Array.from({ length: 64 }, (_, at) => grid.metresAt(at % 8, at >> 3));
+  const whole = heights(readTerrainRgb(png));
+  fc.assert(
+    fc.property(damaged(png), (bytes) => {
+      try {
+        return `${heights(readTerrainRgb(bytes))}` === `${whole}`;
+      } catch (error) {
+        return error instanceof InputError;
+      }
+    }),
+    { numRuns: 300 },
+  );
+});
+
+test("a damaged SRTM zip gives a whole cell or an InputError", async () => {
+  const zip = zipSync({ "N46E007.hgt": new Uint8Array(2 * 1201 ** 2) });
+  await fc.assert(
+    fc.asyncProperty(damaged(zip), (bytes) =>
+      readSrtmFile("N46E007.hgt.zip", bytes).then(
+        (read) => read.bytes.length === 2 * 1201 ** 2,
+        (error) => error instanceof InputError,
+      ),
+    ),
+    { numRuns: 25 },
+  );
 });
 
 describe.skipIf(!hasSamples)("real terrain", () => {

@@ -5,8 +5,11 @@ import { tilePosition } from "../map/tiles";
 import { type HeightGrid, interpolate, readSrtm, readTerrainRgb } from "./heightGrid";
 
 export type Terrain = {
+  hasPacks: boolean;
   /** Metres above sea level. Null without a pack, over a void, and before `load` has been there. */
   heightAt: (point: LatLon) => number | null;
+  /** Whether a pack holds this place, and its file is not in memory yet. */
+  isDue: (point: LatLon) => boolean;
   /** Brings the ground under these points into memory. Null if it is there already. */
   load: (points: readonly LatLon[]) => Promise<void> | null;
   /** For any number of points: loads as it goes. */
@@ -93,8 +96,10 @@ export function createTerrain(packs: readonly Pack[], readFile: ReadFile): Terra
     return null;
   }
 
+  const isMissing = ({ key }: Spot) => !grids.has(key);
+
   function load(points: readonly LatLon[]): Promise<void> | null {
-    const missing = points.flatMap(spotsAt).filter(({ key }) => !grids.has(key));
+    const missing = points.flatMap(spotsAt).filter(isMissing);
     return missing.length === 0 ? null : Promise.all(missing.map(read)).then(() => {});
   }
 
@@ -109,5 +114,11 @@ export function createTerrain(packs: readonly Pack[], readFile: ReadFile): Terra
     return heights;
   }
 
-  return { heightAt, load, heightsAlong };
+  return {
+    hasPacks: byCell.size > 0,
+    heightAt,
+    isDue: (point) => spotsAt(point).some(isMissing),
+    load,
+    heightsAlong,
+  };
 }

@@ -8,5 +8,10 @@ import { openTerrain } from "./terrainRepository";
 export async function loadHazardEnvironment(points: readonly LatLon[]): Promise<HazardEnvironment> {
   const [{ airspace, obstacles }, terrain] = await Promise.all([openHazards(), openTerrain()]);
   await terrain.load(points);
-  return { airspace, obstacles, groundAltM: (lat, lon) => terrain.heightAt({ lat, lon }) };
+  return {
+    airspace,
+    obstacles,
+    groundAltM: (lat, lon) => terrain.heightAt({ lat, lon }),
+    isGroundDue: terrain.isDue,
+  };
 }

@@ -1,11 +1,14 @@
 import { type Airspace, createAirspace } from "@packages/domain/airspace/airspace";
+import type { Notice } from "@packages/domain/airspace/readNotices";
 import type { Skipped } from "@packages/domain/airspace/zone";
 import { InputError } from "@packages/domain/errors/inputError";
 import {
   type HazardFile,
   type HazardKind,
   readHazardFile,
+  readStoredHazardFile,
 } from "@packages/domain/hazards/hazardFile";
+import { noticedObstacles, withoutEffect } from "@packages/domain/hazards/noticeEffects";
 import type { Hotspot } from "@packages/domain/hotspot/hotspot";
 import type { BoxSearch } from "@packages/domain/map/boxIndex";
 import { indexObstacles, type Span } from "@packages/domain/obstacle/obstacle";
@@ -24,7 +27,7 @@ export type HazardFileKey = {
   datedAt: number;
 };
 export type StoredHazardFile = HazardFileKey & { entries: number };
-export type ImportResult = { entries: number; skipped: Skipped[] };
+export type ImportResult = { entries: number; skipped: Skipped[]; withoutEffect: Notice[] };
 
 export type Hazards = { airspace?: Airspace; obstacles?: BoxSearch<Span>; hotspots: Hotspot[] };
 
@@ -33,6 +36,12 @@ const keyOf = ({ kind, origin, name }: HazardFileKey) => [kind, origin, name];
 
 /** Files are stored as they came and read once in each run, so new notices cost no reread of zones. */
 const readFiles = new Map<string, HazardFile>();
+
+const reportOn = (kind: HazardKind, read: HazardFile): ImportResult => ({
+  entries: read[kind].length,
+  skipped: read.skipped,
+  withoutEffect: withoutEffect(read.notices),
+});
 
 export const hazardFileRepository = {
   list: () =>
@@ -55,7 +64,13 @@ export const hazardFileRepository = {
       readFiles.set(keyOf(file).join(), read);
       announceChange(HAZARD_FILES);
     }
-    return { entries, skipped: read.skipped };
+    return reportOn(file.kind, read);
+  },
+
+  /** What `save` said of a stored file. */
+  async report(file: HazardFileKey): Promise<ImportResult | null> {
+    const read = await contentOf(file);
+    return read && reportOn(file.kind, read);
   },
 
   async remove(file: HazardFileKey): Promise<void> {
@@ -73,7 +88,7 @@ async function contentOf(file: HazardFileKey): Promise<HazardFile | null> {
     keyOf(file),
   );
   if (!row) return null;
-  const read = readHazardFile(file.kind, row.content);
+  const read = readStoredHazardFile(file.kind, row.content);
   readFiles.set(keyOf(file).join(), read);
   return read;
 }
@@ -85,7 +100,9 @@ export const openHazards = keptUntilChange(HAZARD_FILES, async (): Promise<Hazar
     if (content) files.push({ ...content, datedAt: file.datedAt });
   }
   const hasAirspace = files.some(({ zones, notices }) => zones.length + notices.length > 0);
-  const obstacles = files.flatMap((file) => file.obstacles);
+  const obstacles = files
+    .flatMap((file) => file.obstacles)
+    .concat(noticedObstacles(files.flatMap((file) => file.notices)));
   return {
     airspace: hasAirspace
       ? createAirspace(

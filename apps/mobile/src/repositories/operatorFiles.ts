@@ -15,12 +15,12 @@ export async function syncOperatorFiles(): Promise<FileOutcome[]> {
       (old) => old.kind === kind && old.name === name && old.datedAt === datedAt,
     );
     try {
-      const result = same
-        ? { entries: same.entries, skipped: [] }
-        : await hazardFileRepository.save(
-            { kind, name, datedAt, origin: "server" },
-            await mapApi.operatorFile(file),
-          );
+      const result =
+        (same && (await hazardFileRepository.report(same))) ??
+        (await hazardFileRepository.save(
+          { kind, name, datedAt, origin: "server" },
+          await mapApi.operatorFile(file),
+        ));
       outcomes.push({ name, ...result });
     } catch (error) {
       outcomes.push({ name, error });

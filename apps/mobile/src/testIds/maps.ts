@@ -1,5 +1,6 @@
 export const mapsIds = {
   map: "maps.map",
+  credits: "maps.credits",
   style: "maps.style",
   noToken: "maps.noToken",
   download: "maps.download",
@@ -18,6 +19,7 @@ export const airspaceIds = {
   pasteSave: "airspace.pasteSave",
   fromServer: "airspace.fromServer",
   report: "airspace.report",
+  withoutEffect: "airspace.withoutEffect",
   file: "airspace.file",
   colorBy: "airspace.colorBy",
   zone: "airspace.zone",

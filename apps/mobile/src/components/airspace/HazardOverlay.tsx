@@ -2,6 +2,7 @@ import { isActive } from "@packages/domain/airspace/zone";
 import { boundsContain } from "@packages/domain/geo/bounds";
 import { boxAround } from "@packages/domain/map/boxIndex";
 import { cellsIn } from "@packages/domain/map/cell";
+import { stands } from "@packages/domain/obstacle/obstacle";
 import { useEffect, useMemo } from "react";
 
 import { useLoaded } from "@/hooks/useLoaded";
@@ -35,16 +36,22 @@ function useHazardShapes() {
   const { data: hazards } = useLoaded(openHazards, HAZARD_FILES);
   const { data: flown } = useLoaded(thermalRepository.list, THERMALS);
 
+  const airspace = (source.scenery ?? hazards)?.airspace;
   const near = useMemo(
-    () => hazards?.airspace?.within(boxAround(place, ZONES_WITHIN_M)).map(({ zone }) => zone) ?? [],
-    [hazards, place],
-  );
-  // The time changes, and so the zones are drawn again, only when one switches on or off.
-  const { t } = useInstrument(
-    ({ tracker: { fix } }) => ({ t: fix?.t ?? 0 }),
-    (a, b) => near.every((zone) => isActive(zone, a.t) === isActive(zone, b.t)),
+    () => airspace?.within(boxAround(place, ZONES_WITHIN_M)).map(({ zone }) => zone) ?? [],
+    [airspace, place],
   );
   const around = useMemo(() => boxAround(place, POINTS_WITHIN_M), [place]);
+  const spans = useMemo(() => hazards?.obstacles?.(around) ?? [], [hazards, around]);
+  const timed = useMemo(
+    () => [...near, ...spans.flatMap(({ obstacle: { windows } }) => (windows ? { windows } : []))],
+    [near, spans],
+  );
+  // The time changes, and so the layers are drawn again, only when one switches on or off.
+  const { t } = useInstrument(
+    ({ tracker: { fix } }) => ({ t: fix?.t ?? 0 }),
+    (a, b) => timed.every((each) => isActive(each, a.t) === isActive(each, b.t)),
+  );
 
   useEffect(() => {
     if (source.live && showThermals) void thermalRepository.refreshPublic(cellsIn(around));
@@ -52,7 +59,10 @@ function useHazardShapes() {
 
   return {
     zones: useMemo(() => zoneShapes(near, coloring, t), [near, coloring, t]),
-    obstacles: useMemo(() => obstacleShapes(hazards?.obstacles?.(around) ?? []), [hazards, around]),
+    obstacles: useMemo(
+      () => obstacleShapes(spans.filter(({ obstacle }) => stands(obstacle, t))),
+      [spans, t],
+    ),
     hotspots: useMemo(() => {
       const all = showThermals ? [...(hazards?.hotspots ?? []), ...(flown ?? [])] : [];
       return hotspotShapes(all.filter((spot) => boundsContain(around, spot)));

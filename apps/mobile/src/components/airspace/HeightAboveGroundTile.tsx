@@ -1,4 +1,5 @@
 import { trueAltM } from "@packages/domain/airspace/heights";
+import { awaitsGround } from "@packages/domain/hazards/hazards";
 import { pilotOf } from "@packages/domain/hazards/pilot";
 import { useTranslation } from "react-i18next";
 
@@ -18,7 +19,7 @@ export function HeightAboveGroundTile() {
     const pilot = hasFreshFix(tracker, nowT) ? pilotOf(tracker, groundM) : null;
     const altM = pilot && trueAltM(pilot);
     const heightM = altM === null || groundM === null ? null : Math.max(0, altM - groundM);
-    const noGround = pilot !== null && groundM === null;
+    const noGround = pilot !== null && groundM === null && !awaitsGround(tracker.hazards, nowT);
     return {
       ...format.altitude(heightM, { unit }),
       noGround,

@@ -1,56 +1,84 @@
 import { InputError } from "@packages/domain/errors/inputError";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { connectionFault } from "@/api/connectionFault";
+import { joined } from "@/format/windWording";
+import type { ImportResult } from "@/repositories/hazardFileRepository";
 import type { FileOutcome } from "@/repositories/operatorFiles";
 import { airspaceIds } from "@/testIds/maps";
 import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { Sheet } from "../common/Sheet";
+import { Text } from "../common/Text";
 
 const MAX_LISTED = 100;
-const WORDED_REFUSALS = ["tooLarge", "notText", "noColumns", "damagedFile"] as const;
+const MAX_NOTICE_LENGTH = 2000;
+const REFUSALS = new Map<string, "tooLarge" | "notText" | "noColumns" | "damagedFile">([
+  ["tooLarge", "tooLarge"],
+  ["tooManyPoints", "tooLarge"],
+  ["notText", "notText"],
+  ["noColumns", "noColumns"],
+  ["damagedFile", "damagedFile"],
+]);
+
+function Refusal({ name, error }: { name: string; error: unknown }) {
+  const { t } = useTranslation(["airspace", "common"]);
+  const text =
+    error instanceof InputError
+      ? t(`refused.${REFUSALS.get(error.code) ?? "empty"}`)
+      : t(`common:error.${connectionFault(error) ?? "save"}`);
+  return <Banner tone="danger" title={name} text={text} testID={airspaceIds.report} />;
+}
+
+function Result({ name, entries, skipped, withoutEffect }: ImportResult & { name: string }) {
+  const { t } = useTranslation("airspace");
+  const [reading, setReading] = useState(false);
+  const lines = skipped
+    .slice(0, MAX_LISTED)
+    .map((bad) =>
+      joined(t("skippedLine", { line: bad.line }), bad.name, t(`reason.${bad.reason}`)),
+    );
+  const unusedTitle = t("withoutEffect", { total: withoutEffect.length });
+  return (
+    <Banner
+      tone={skipped.length > 0 ? "warning" : "good"}
+      title={t("imported", { name, entries })}
+      text={
+        skipped.length > 0
+          ? [t("skipped", { total: skipped.length }), ...lines].join("\n")
+          : undefined
+      }
+      testID={airspaceIds.report}
+    >
+      {withoutEffect.length > 0 && (
+        <Button
+          variant="secondary"
+          label={unusedTitle}
+          testID={airspaceIds.withoutEffect}
+          onPress={() => setReading(true)}
+        />
+      )}
+      {reading && (
+        <Sheet title={unusedTitle} onClose={() => setReading(false)}>
+          {withoutEffect.slice(0, MAX_LISTED).map(({ id, fir, schedule, text }) => (
+            <Text key={id + schedule + text} className="text-sm">
+              <Text variant="strong">{`${joined(fir, id, schedule)}\n`}</Text>
+              {text.slice(0, MAX_NOTICE_LENGTH).replace(/\s+/g, " ")}
+            </Text>
+          ))}
+        </Sheet>
+      )}
+    </Banner>
+  );
+}
 
 export function ImportReport({ outcomes }: { outcomes: FileOutcome[] }) {
-  const { t } = useTranslation(["airspace", "common"]);
-
-  function refusal(error: unknown): string {
-    if (!(error instanceof InputError))
-      return t(`common:error.${connectionFault(error) ?? "save"}`);
-    return t(`refused.${WORDED_REFUSALS.find((code) => code === error.code) ?? "empty"}`);
-  }
-
-  return outcomes.map((outcome) => {
-    const { name } = outcome;
-    if ("error" in outcome) {
-      return (
-        <Banner
-          key={name}
-          tone="danger"
-          title={name}
-          text={refusal(outcome.error)}
-          testID={airspaceIds.report}
-        />
-      );
-    }
-    const { entries, skipped } = outcome;
-    const lines = skipped
-      .slice(0, MAX_LISTED)
-      .map((bad) =>
-        [t("skippedLine", { line: bad.line }), bad.name, t(`reason.${bad.reason}`)]
-          .filter(Boolean)
-          .join(" · "),
-      );
-    return (
-      <Banner
-        key={name}
-        tone={skipped.length > 0 ? "warning" : "good"}
-        title={t("imported", { name, entries })}
-        text={
-          skipped.length > 0
-            ? [t("skipped", { total: skipped.length }), ...lines].join("\n")
-            : undefined
-        }
-        testID={airspaceIds.report}
-      />
-    );
-  });
+  return outcomes.map((outcome) =>
+    "error" in outcome ? (
+      <Refusal key={outcome.name} {...outcome} />
+    ) : (
+      <Result key={outcome.name} {...outcome} />
+    ),
+  );
 }

@@ -1,6 +1,7 @@
+import { awaitsGround } from "@packages/domain/hazards/hazards";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
-import ArrowRight from "lucide-react-native/icons/arrow-right";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
+import MoveHorizontal from "lucide-react-native/icons/move-horizontal";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 
@@ -12,7 +13,7 @@ import { TileFrame } from "../cockpit/tile/TileFrame";
 import { TileMessage } from "../cockpit/tile/TileMessage";
 import { TileValue } from "../cockpit/tile/TileValue";
 
-const SYMBOLS = { above: ArrowUp, below: ArrowDown, beside: ArrowRight, around: TriangleAlert };
+const SYMBOLS = { above: ArrowUp, below: ArrowDown, beside: MoveHorizontal, around: TriangleAlert };
 
 export function NextAirspaceTile() {
   const { t } = useTranslation(["airspace", "cockpit"]);
@@ -29,6 +30,7 @@ export function NextAirspaceTile() {
       note: "",
     };
     if (!hasFreshFix(tracker, nowT)) return blank;
+    if (next?.approximate && awaitsGround(tracker.hazards, nowT)) return blank;
     const doubt = activationUnknown ? t("activationUnknown") : covered ? "" : t("noAirspace");
     if (!next) return { ...blank, message: doubt || t("clear") };
     const { measure, words } = encounterWords(next, format);

@@ -30,6 +30,7 @@ export function PasteSheet({ onSave, onClose, refusal }: Props) {
         />
       }
     >
+      {refused && refusal}
       <Input
         multiline
         numberOfLines={6}
@@ -39,7 +40,6 @@ export function PasteSheet({ onSave, onClose, refusal }: Props) {
         onChangeText={setText}
         testID={airspaceIds.pasteText}
       />
-      {refused && refusal}
     </Sheet>
   );
 }

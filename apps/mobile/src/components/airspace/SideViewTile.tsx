@@ -11,6 +11,7 @@ import { useColors } from "@/theme/theme";
 import { TileFrame } from "../cockpit/tile/TileFrame";
 import { TileMessage } from "../cockpit/tile/TileMessage";
 import { useTileBody } from "../cockpit/tile/useTile";
+import { HeightScale } from "./HeightScale";
 import { type SideView, useSideView } from "./useSideView";
 
 const PILOT_X = 8;
@@ -55,6 +56,7 @@ function Profile({ ground, slices, altM, glideRatio }: SideView) {
         />
       ))}
       <Path d={land.join("")} fill={TERRAIN_COLOR} stroke={colors.ink} />
+      <HeightScale lowM={lowM} highM={highM} />
       {altM !== null && glideRatio !== null && (
         <Line
           x1={x(0)}
@@ -84,11 +86,13 @@ export function SideViewTile() {
   const { t } = useTranslation(["cockpit", "airspace"]);
   const format = useFormat();
   const view = useSideView();
+  const drawn = typeof view === "object";
   const name = t("tile.sideView.name");
   return (
-    <TileFrame label={view ? `${name} · ${format.distance(SIDE_VIEW_M).text}` : name}>
-      {view && <Profile {...view} />}
-      {view === null && <TileMessage text={t("airspace:noTerrain")} />}
+    <TileFrame label={drawn ? `${name} · ${format.distance(SIDE_VIEW_M).text}` : name}>
+      {drawn && <Profile {...view} />}
+      {view === "noTerrain" && <TileMessage text={t("airspace:noTerrain")} />}
+      {view === "noFix" && <TileMessage text={t("airspace:noPosition")} />}
     </TileFrame>
   );
 }

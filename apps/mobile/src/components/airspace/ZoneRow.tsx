@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { gapMeasure, limitText } from "@/format/airspaceWords";
+import { joined } from "@/format/windWording";
 import { useFormat } from "@/hooks/useFormat";
 import { usePreference } from "@/hooks/usePreference";
 import { silencedZonesPreference, zoneColoringPreference } from "@/store/maps/mapsPreferences";
@@ -40,9 +41,7 @@ export function ZoneRow({ zone, distanceM, now, briefed }: Props) {
   }
 
   const kind = zone.class ? t("class", { class: zone.class }) : t(`section.${sectionOf(zone)}`);
-  const details = [kind, activation(), zone.roughOutline && t("approximate")]
-    .filter(Boolean)
-    .join(" · ");
+  const details = joined(kind, activation(), zone.roughOutline && t("approximate"));
   const limits = `${limitText(zone.floor, format)} – ${limitText(zone.ceiling, format)}`;
   return (
     <Card className="p-0">

@@ -14,8 +14,6 @@ import { HAZARD_FILES, openHazards } from "@/repositories/hazardFileRepository";
 
 export const LISTED_WITHIN_M = 2 * NEARBY_M;
 
-const roughPosition = () => location.roughPosition();
-
 const onlyInforms = (zone: Zone) => Number(sectionOf(zone) === "information");
 
 /** The zones around the pilot, lowest floor first, and information regions last. */
@@ -25,7 +23,7 @@ export function useNearbyZones() {
     ({ tracker }) => tracker.fix && { ...tracker.fix, groundM: tracker.hazards.groundM },
     (a, b) => Math.abs((a?.t ?? 0) - (b?.t ?? 0)) < MINUTE_MS / 6,
   );
-  const { data: rough } = useLoaded(roughPosition);
+  const { data: rough } = useLoaded(location.roughPosition);
   const hazards = useLoaded(openHazards, HAZARD_FILES);
   const airspace = hazards.data?.airspace;
   const place = flying ?? rough;

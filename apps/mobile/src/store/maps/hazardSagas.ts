@@ -10,6 +10,7 @@ import { changeChannel } from "@/db/changeChannel";
 import { announceChange } from "@/db/changes";
 import { encounterWords, gapMeasure } from "@/format/airspaceWords";
 import { type Format, formatFor } from "@/format/format";
+import { joined } from "@/format/windWording";
 import { FLIGHTS } from "@/repositories/flightRepository";
 import { loadHazardEnvironment } from "@/repositories/hazardEnvironment";
 import { HAZARD_FILES, hazardFileRepository } from "@/repositories/hazardFileRepository";
@@ -30,8 +31,6 @@ const SILENCE_MS = 12 * HOUR_MS;
 const GROUND_READY_M = 1500;
 const CORNERS_DEG = [45, 135, 225, 315];
 const ALERT_PREFIX = "hazard:";
-
-const joined = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(" · ");
 
 function alertFor(event: TrackerEvent, format: Format): Alert | null {
   if (event.type !== "airspaceWarning" && event.type !== "obstacleWarning") return null;
