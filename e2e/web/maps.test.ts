@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { scriptedTrack } from "@packages/domain/testing/scriptedTrack";
+import { DAY_MS } from "@packages/domain/time/durations";
 import type { Page } from "@playwright/test";
 
 import { openApp, pickFiles, press } from "../helpers/app";
@@ -93,13 +94,20 @@ test("a notice is imported, and an imported cable warns of itself ahead", async 
 Q) LSAS/QRTCA/IV/BO/W/000/100/4700N00800E003
 A) LSAS B) 2701010000 C) PERM
 E) TEMPO RESTRICTED AREA
-F) GND G) FL100`;
+F) GND G) FL100
+A0002/27 NOTAMN
+Q) LSAS/QRRCD/IV/BO/W/000/100/4700N00800E003
+A) LSAS B) 2701010000 C) PERM
+E) LS-R7 NOT ACTIVE`;
   const cable = "lat,lon,lat2,lon2,type,top\n46.49,8.506,46.51,8.506,cable,1900\n";
   await openApp(page);
   await press(page, "tab.maps", "maps.airspace", "airspace.paste");
   await page.getByTestId("airspace.pasteText").fill(notice);
   await press(page, "airspace.pasteSave");
   await expect(page.getByTestId("airspace.file")).toHaveCount(1);
+  await press(page, "airspace.withoutEffect");
+  await expect(page.getByText("LS-R7 NOT ACTIVE")).toBeVisible();
+  await press(page, "sheet.close");
   await pickFiles(page, "airspace.import.obstacles", textFile("cables.csv", cable));
   await expect(page.getByTestId("airspace.file")).toHaveCount(2);
 
@@ -134,9 +142,25 @@ test("a cell that failed is retried, and then works with the tile server stopped
     await press(page, "maps.download");
     await expect(page.getByTestId("maps.retry")).toBeVisible({ timeout: 30_000 });
 
-    tiles.control.refuses = () => false;
+    const asked: string[] = [];
+    tiles.control.refuses = (path) => asked.push(path) < 0;
+    // The download runs from east to west, and stopped at that column.
+    const askedForEast = () => asked.some((path) => path.includes("/512/12/2149/"));
     await press(page, "maps.retry");
     await expect(page.getByTestId("maps.cell")).toContainText("Ready", { timeout: 30_000 });
+    expect(askedForEast()).toBe(false);
+    await expect(page.getByTestId("maps.credits").locator("img")).toHaveJSProperty(
+      "naturalWidth",
+      88,
+    );
+
+    await page.clock.setSystemTime(Date.now() + 31 * DAY_MS);
+    await page.reload();
+    await press(page, "maps.refresh");
+    await expect.poll(askedForEast, { timeout: 30_000 }).toBe(true);
+    await expect(page.getByTestId("maps.cell")).toContainText("Ready", { timeout: 30_000 });
+    await expect(page.getByTestId("maps.refresh")).toBeHidden();
+    await page.clock.setSystemTime(Date.now());
     await press(page, "maps.airspace", "airspace.fromServer");
     await expect(page.getByTestId("airspace.file")).toContainText("club.txt");
 

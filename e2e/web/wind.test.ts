@@ -137,10 +137,12 @@ test("the cockpit's tile shows the nearest station, or a chosen one", async ({ p
   await sendFixes(page, scriptedTrack([{ sec: 15, kmh: 35 }], { startT: Date.now() }));
   await press(page, "cockpit.menu", "menu.edit", "layout.add", "layout.gallery.windStation");
   const tile = page.getByTestId("tile.windStation").filter({ visible: true });
-  await expect(tile).toContainText(/Launch ridge.*22\/36/);
+  await expect(tile).toContainText(/Launch ridge.*22\/36.*Source: WSL\/SLF/);
 
   await press(page, "layout.options");
   await page.getByTestId("wind.search").fill("lake shore");
   await press(page, "wind.tileChoice", "sheet.close", "layout.save");
   await expect(tile).toContainText("Lake shore");
+  await press(page, "cockpit.pageName");
+  await expect(page.getByTestId("maps.credits").first()).toHaveText("Source: WSL/SLF");
 });

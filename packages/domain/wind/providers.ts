@@ -1,5 +1,5 @@
 import type { Bounds } from "../geo/bounds";
-import type { Country, ProviderId } from "./station";
+import { type Country, type ProviderId, providerIdSchema } from "./station";
 
 type Provider = {
   name: string;
@@ -8,6 +8,8 @@ type Provider = {
   coverage: Bounds;
   /** In the provider's own words, so never translated. */
   credit: string;
+  /** For a tile or a map, where the whole credit is too long. */
+  briefCredit?: string;
   website: string;
   licence: { name: string; url: string } | null;
 };
@@ -29,6 +31,7 @@ export const PROVIDERS: Record<ProviderId, Provider> = {
     country: "CH",
     coverage: [5, 45, 11, 48],
     credit: "WSL Institute for Snow and Avalanche Research SLF",
+    briefCredit: "Source: WSL/SLF",
     website: "https://www.slf.ch",
     licence: CC_BY,
   },
@@ -65,3 +68,16 @@ export const PROVIDERS: Record<ProviderId, Provider> = {
     licence: null,
   },
 };
+
+/** The providers of these stations, each once. */
+export function providersOf(stations: readonly { provider: ProviderId }[]): Provider[] {
+  return providerIdSchema.options
+    .filter((id) => stations.some(({ provider }) => provider === id))
+    .map((id) => PROVIDERS[id]);
+}
+
+export function briefCredits(stations: readonly { provider: ProviderId }[]): string {
+  return providersOf(stations)
+    .map(({ credit, briefCredit = credit }) => briefCredit)
+    .join(" · ");
+}

@@ -1,10 +1,13 @@
-import { RADIANS_PER_DEGREE } from "../geo/sphere";
+import { distanceM, type LatLon, RADIANS_PER_DEGREE } from "../geo/sphere";
+import { metresPerLon } from "../map/boxIndex";
 import { isStale, peakKmh } from "./conditions";
 import type { StationId, WindStation } from "./station";
 
 const WORLD_DP_AT_ZOOM_0 = 512;
 /** Room for an arrow and its figures. */
 const SPACING_DP = 52;
+/** From the middle of a large screen to its corner. */
+const IN_SIGHT_DP = 600;
 const ALL_FROM_ZOOM = 14;
 
 export type PlacedStation = { station: WindStation; minZoom: number };
@@ -60,4 +63,15 @@ export function thinStations(
     }
   }
   return points;
+}
+
+/** The stations that a map of this centre and zoom may show, nearest first. */
+export function shownAround(placed: PlacedStation[], centre: LatLon, zoom: number): WindStation[] {
+  const sightM = (IN_SIGHT_DP * 360 * metresPerLon(centre.lat)) / (WORLD_DP_AT_ZOOM_0 * 2 ** zoom);
+  return placed
+    .filter(({ minZoom }) => minZoom <= zoom)
+    .map(({ station }) => ({ station, awayM: distanceM(centre, station) }))
+    .filter(({ awayM }) => awayM <= sightM)
+    .sort((a, b) => a.awayM - b.awayM)
+    .map(({ station }) => station);
 }

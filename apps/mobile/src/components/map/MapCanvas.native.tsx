@@ -16,19 +16,14 @@ import { useByValue, useShown } from "./holding";
 import { MAP_ICONS } from "./icons";
 import { GROUND_CEILING, SKELETON_STYLE } from "./levels";
 import type { MapCanvasProps } from "./mapTypes";
-import { PRESS_REACH_DP, PressableLayersContext } from "./pressable";
+import { PressableLayersContext, squareAround } from "./pressable";
 
 const IMAGES = Object.fromEntries(
   Object.entries(MAP_ICONS).map(([name, source]) => [name, { source, sdf: true }]),
 );
 
-export function MapCanvas({
-  camera,
-  interactive,
-  onPress,
-  onRegionChange,
-  children,
-}: MapCanvasProps) {
+export function MapCanvas({ camera, interactive, children, ...events }: MapCanvasProps) {
+  const { onPress, onRegionChange } = events;
   const map = useRef<MapRef>(null);
   const { mapGround } = useColors();
   const pressableLayers = useContext(PressableLayersContext);
@@ -41,13 +36,7 @@ export function MapCanvas({
     const features =
       layers.length === 0
         ? []
-        : await map.current?.queryRenderedFeatures(
-            [
-              [x - PRESS_REACH_DP, y - PRESS_REACH_DP],
-              [x + PRESS_REACH_DP, y + PRESS_REACH_DP],
-            ],
-            { layers },
-          );
+        : await map.current?.queryRenderedFeatures(squareAround(x, y), { layers });
     onPress?.({ position: { lat, lon }, feature: features?.[0] ?? null });
   }
 

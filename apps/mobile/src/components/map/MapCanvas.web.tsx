@@ -7,16 +7,11 @@ import { Text } from "../common/Text";
 import { cameraStop } from "./cameraStop";
 import { useByValue, useShown } from "./holding";
 import type { MapCanvasProps } from "./mapTypes";
-import { PRESS_REACH_DP, PressableLayersContext } from "./pressable";
+import { PressableLayersContext, squareAround } from "./pressable";
 import { closeWebMap, moveWebMap, openWebMap, WebMapContext } from "./webMap";
 
-export function MapCanvas({
-  camera,
-  interactive,
-  onPress,
-  onRegionChange,
-  children,
-}: MapCanvasProps) {
+export function MapCanvas({ camera, interactive, children, ...events }: MapCanvasProps) {
+  const { onPress, onRegionChange } = events;
   const { t } = useTranslation("maps");
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap | null>(null);
@@ -28,17 +23,11 @@ export function MapCanvas({
   const press = useEffectEvent((pressed: WebMap, x: number, y: number) => {
     const { lat, lng } = pressed.unproject([x, y]);
     const layers = [...pressableLayers].filter((id) => pressed.getLayer(id));
-    const within = (reach: number) =>
-      pressed.queryRenderedFeatures(
-        [
-          [x - reach, y - reach],
-          [x + reach, y + reach],
-        ],
-        { layers },
-      )[0];
+    const within = (reach?: number) =>
+      pressed.queryRenderedFeatures(squareAround(x, y, reach), { layers })[0];
     onPress?.({
       position: { lat, lon: lng },
-      feature: within(1) ?? within(PRESS_REACH_DP) ?? null,
+      feature: within(1) ?? within() ?? null,
     });
   });
 

@@ -10,6 +10,7 @@ import { mapStylePreference, tileProviderPreference } from "@/store/maps/mapsPre
 import { providerWanted } from "@/store/maps/mapsSlice";
 import { cn } from "@/theme/cn";
 import { Credits } from "./Credits";
+import { DataCreditContext } from "./dataCredit";
 import { MapHiddenContext } from "./holding";
 import { MapCanvas } from "./MapCanvas";
 import type { MapCanvasProps } from "./mapTypes";
@@ -31,6 +32,7 @@ export function MapView({ interactive = true, hidden, className, testID, ...canv
   const focused = useIsFocused();
   const appVisible = useAppVisible();
   const [pressableLayers] = useState(() => new Set<string>());
+  const [dataCredit, setDataCredit] = useState("");
   const dispatch = useDispatch();
   const [style] = usePreference(mapStylePreference);
   const [provider] = usePreference(tileProviderPreference);
@@ -51,11 +53,11 @@ export function MapView({ interactive = true, hidden, className, testID, ...canv
         <PressableLayersContext value={pressableLayers}>
           <MapCanvas {...canvas} interactive={interactive}>
             {tiles}
-            {canvas.children}
+            <DataCreditContext value={setDataCredit}>{canvas.children}</DataCreditContext>
           </MapCanvas>
         </PressableLayersContext>
       </MapHiddenContext>
-      {provider && <Credits style={style} linked={interactive} />}
+      <Credits style={provider && style} data={dataCredit} linked={interactive} />
     </View>
   );
 }

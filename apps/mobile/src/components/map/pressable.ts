@@ -3,7 +3,16 @@ import { createContext, useContext, useEffect } from "react";
 import { layerId } from "./levels";
 
 /** Half the side of the square in which a press finds a feature. */
-export const PRESS_REACH_DP = 16;
+const PRESS_REACH_DP = 16;
+
+type Corner = [x: number, y: number];
+
+export function squareAround(x: number, y: number, reach = PRESS_REACH_DP): [Corner, Corner] {
+  return [
+    [x - reach, y - reach],
+    [x + reach, y + reach],
+  ];
+}
 
 export const PressableLayersContext = createContext(new Set<string>());
 

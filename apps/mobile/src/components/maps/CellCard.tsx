@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
+import { joined } from "@/format/windWording";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { usePreference } from "@/hooks/usePreference";
@@ -30,14 +31,12 @@ export function CellCard({ cell }: { cell: OfflineCell }) {
   const old = cell.packs.filter((pack) => provider && needsRefresh(pack, provider, now));
 
   function describe({ kind, state, stored }: Pack): string {
-    return [
+    return joined(
       isMapStyle(kind) ? t(`style.${kind}`) : t("heights"),
       stored && megabytes(stored.bytes),
       stored && t("age", { age: format.age(now - stored.storedAt) }),
       state === "downloading" ? `${percent} %` : state !== "ready" && t(`state.${state}`),
-    ]
-      .filter(Boolean)
-      .join(" · ");
+    );
   }
 
   return (

@@ -16,6 +16,7 @@ import { mapsIds } from "@/testIds/maps";
 import { useColors } from "@/theme/theme";
 import { Text } from "../common/Text";
 import { GeoLayer } from "../map/GeoLayer";
+import { HereDot } from "../map/HereDot";
 import { MapMarker } from "../map/MapMarker";
 import { MapView } from "../map/MapView";
 import type { MapRegion } from "../map/mapTypes";
@@ -55,13 +56,11 @@ function squares(cells: Cell[]): MultiPolygon {
   };
 }
 
-const roughPosition = () => location.roughPosition();
-
 type Props = { offline: OfflineCell[]; chosen: Cell[]; onPress: (cell: Cell) => void };
 
 export function CellMap({ offline, chosen, onPress }: Props) {
   const colors = useColors();
-  const { data: here } = useLoaded(roughPosition);
+  const { data: here } = useLoaded(location.roughPosition);
   const [region, setRegion] = useState<MapRegion | null>(null);
   const ready = useMemo(() => squares(offline.filter(({ state }) => state === "ready")), [offline]);
   const wanted = useMemo(() => squares(chosen), [chosen]);
@@ -98,6 +97,7 @@ export function CellMap({ offline, chosen, onPress }: Props) {
           { type: "line", minzoom: 3, paint: { "line-color": colors.outline, "line-width": 0.8 } },
         ]}
       />
+      {here && <HereDot {...here} />}
       {inView.length <= MAX_LABELS &&
         inView.map((cell) => (
           <MapMarker

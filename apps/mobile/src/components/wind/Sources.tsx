@@ -1,4 +1,4 @@
-import { PROVIDERS } from "@packages/domain/wind/providers";
+import { PROVIDERS, providersOf } from "@packages/domain/wind/providers";
 import { type ProviderId, providerIdSchema, type WindStation } from "@packages/domain/wind/station";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -47,9 +47,7 @@ export function SourcesLine({ stations, wind: { answer, now }, troubles }: Props
   const { t } = useTranslation("wind");
   const format = useFormat();
   const [open, setOpen] = useState(false);
-  const names = providerIdSchema.options
-    .filter((id) => stations.some(({ provider }) => provider === id))
-    .map((id) => PROVIDERS[id].name);
+  const names = providersOf(stations).map(({ name }) => name);
   if (names.length === 0) return null;
 
   return (

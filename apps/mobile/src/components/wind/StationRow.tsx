@@ -29,7 +29,7 @@ export const StationRow = memo(function StationRow(props: ListedStation & { now:
     >
       <WindArrow reading={station} stale={words.stale} size={40} />
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={1} className="leading-5">
+        <Text variant="strong" numberOfLines={2} className="leading-5">
           {station.name}
         </Text>
         <Text variant="caption" className="text-[13px] leading-[18px]">

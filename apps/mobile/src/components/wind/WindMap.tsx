@@ -9,7 +9,7 @@ import { windIds } from "@/testIds/wind";
 import { WIND_ARROW_COLOR, WIND_COLORS } from "@/theme/wind";
 import { Banner } from "../common/Banner";
 import { Text } from "../common/Text";
-import { MapMarker } from "../map/MapMarker";
+import { HereDot } from "../map/HereDot";
 import { MapView } from "../map/MapView";
 import { SourcesLine } from "./Sources";
 import { StationLayer } from "./StationLayer";
@@ -55,11 +55,7 @@ export function WindMap({ position }: { position: LatLon | null }) {
           onPress={map.openStation}
         >
           <StationLayer pressable placed={map.placed} labelled={map.labelled} now={wind.now} />
-          {position && (
-            <MapMarker position={position}>
-              <View className="h-4 w-4 rounded-full border-2 border-halo bg-gnss" />
-            </MapMarker>
-          )}
+          {position && <HereDot {...position} />}
         </MapView>
         <View pointerEvents="none" className="absolute top-0 left-0 w-full max-w-sm gap-2 p-2">
           <WindBanner wind={wind} troubles={troubles} />

@@ -1,7 +1,9 @@
-import { distanceM } from "@packages/domain/geo/sphere";
+import { briefCredits } from "@packages/domain/wind/providers";
 import { boxAround } from "@packages/domain/wind/requestBox";
+import { shownAround } from "@packages/domain/wind/thinning";
 import { useMemo } from "react";
 
+import { useDataCredit } from "../map/dataCredit";
 import { StationLayer } from "./StationLayer";
 import { useFlightPosition } from "./usePilotPosition";
 import { usePlaced } from "./usePlaced";
@@ -15,10 +17,8 @@ export function WindOverlay({ zoom }: { zoom: number }) {
   const box = useMemo(() => position && boxAround(position), [position]);
   const wind = useWind(box);
   const placed = usePlaced(wind, box);
-  const labelled = placed
-    .filter(({ minZoom }) => minZoom <= zoom)
-    .map(({ station }) => station)
-    .sort((a, b) => (position ? distanceM(position, a) - distanceM(position, b) : 0))
-    .slice(0, MAX_LABELS);
+  const inReach = position ? shownAround(placed, position, zoom) : [];
+  useDataCredit(briefCredits(inReach));
+  const labelled = inReach.slice(0, MAX_LABELS);
   return <StationLayer placed={placed} labelled={labelled} now={wind.now} />;
 }

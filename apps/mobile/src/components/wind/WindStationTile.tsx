@@ -1,19 +1,23 @@
-import { distanceM } from "@packages/domain/geo/sphere";
+import { distanceM, type LatLon } from "@packages/domain/geo/sphere";
 import { peakKmh } from "@packages/domain/wind/conditions";
+import { briefCredits } from "@packages/domain/wind/providers";
 import { boxAround, boxOfPoints, coverageBox } from "@packages/domain/wind/requestBox";
+import type { WindStation } from "@packages/domain/wind/station";
 import { nearestStation } from "@packages/domain/wind/stationList";
 import { useTranslation } from "react-i18next";
 
 import { DASHES } from "@/format/format";
 import { joined, stationDistance, stationWording } from "@/format/windWording";
 import { useFormat } from "@/hooks/useFormat";
-import { useIsLive } from "@/instruments/source";
+import { useInstrumentSource } from "@/instruments/source";
+import { useInstrument } from "@/instruments/useInstrument";
 import { useAppSelector } from "@/store/hooks";
 import { gustLimitKmhPreference, gustWarningPreference } from "@/store/wind/windPreferences";
 import { TileFrame } from "../cockpit/tile/TileFrame";
 import { TileMessage } from "../cockpit/tile/TileMessage";
 import { TileValue } from "../cockpit/tile/TileValue";
 import { useTile } from "../cockpit/tile/useTile";
+import { TileCredit } from "./TileCredit";
 import { useFlightPosition } from "./usePilotPosition";
 import { useWind } from "./useWind";
 import { WindArrow } from "./WindArrow";
@@ -37,19 +41,15 @@ function EmptyTile({ message }: { message?: string }) {
   );
 }
 
-function LiveTile() {
+type Shown = { station: WindStation; position: LatLon | null; now: number };
+
+function StationTile({ station, position, now }: Shown) {
   const { t } = useTranslation("wind");
   const format = useFormat();
   const { unit } = useTile();
-  const { wind, position, station } = useTileStation();
   const warns = useAppSelector(gustWarningPreference.select);
   const limitKmh = useAppSelector(gustLimitKmhPreference.select);
-  if (!station) {
-    const fault = wind.answer?.fault;
-    return <EmptyTile message={wind.answer && t(fault ? `fault.${fault}` : "noStations")} />;
-  }
-
-  const words = stationWording(format, station, wind.now, unit);
+  const words = stationWording(format, station, now, unit);
   const away = stationDistance(format, position && distanceM(position, station));
   // A small tile drops its footer and the end of its label, so "stale" leads the label.
   return (
@@ -58,17 +58,34 @@ function LiveTile() {
       footer={joined(words.direction, words.age, away)}
       tone={warns && !words.stale && peakKmh(station) > limitKmh ? "warning" : "plain"}
     >
-      <TileValue
-        value={words.figures}
-        unit={words.mean.unit}
-        color={words.stale ? "muted" : "ink"}
-        symbol={(size) => <WindArrow reading={station} stale={words.stale} size={size} />}
-      />
+      <TileCredit text={briefCredits([station])}>
+        <TileValue
+          value={words.figures}
+          unit={words.mean.unit}
+          color={words.stale ? "muted" : "ink"}
+          symbol={(size) => <WindArrow reading={station} stale={words.stale} size={size} />}
+        />
+      </TileCredit>
     </TileFrame>
   );
 }
 
+function LiveTile() {
+  const { t } = useTranslation("wind");
+  const { wind, position, station } = useTileStation();
+  if (station) return <StationTile station={station} position={position} now={wind.now} />;
+  const fault = wind.answer?.fault;
+  return <EmptyTile message={wind.answer && t(fault ? `fault.${fault}` : "noStations")} />;
+}
+
+function ExampleTile({ station }: { station: WindStation }) {
+  const fix = useInstrument(({ tracker }) => tracker.fix);
+  return fix ? <StationTile station={station} position={fix} now={fix.t} /> : <EmptyTile />;
+}
+
 /** Today's wind says nothing about a replayed flight. */
 export function WindStationTile() {
-  return useIsLive() ? <LiveTile /> : <EmptyTile />;
+  const { live, scenery } = useInstrumentSource();
+  if (scenery) return <ExampleTile station={scenery.station} />;
+  return live ? <LiveTile /> : <EmptyTile />;
 }
