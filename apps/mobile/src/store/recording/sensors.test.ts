@@ -6,12 +6,18 @@ const T = Date.UTC(2026, 6, 14, 10);
 
 afterEach(() => void vi.useRealTimers());
 
-test.each([0, 40_000, -3_600_000])(
-  "with the phone's clock %d ms ahead, a fix still gets its own moment's pressure",
-  async (aheadMs) => {
+test.each([
+  [0, true],
+  [40_000, true],
+  [-3_600_000, true],
+  [-40_000, false],
+  [3_600_000, false],
+])(
+  "with the phone's clock %d ms ahead, a fix still gets its own moment's pressure (screen on: %s)",
+  async (aheadMs, screenOn) => {
     const sensors = createSensors({
       location: { altitudeReference: "geoid" },
-      isPrompt: () => true,
+      isPrompt: () => screenOn,
       onPressure() {},
     });
     let fixes = [];

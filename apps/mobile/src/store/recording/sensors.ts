@@ -51,7 +51,7 @@ export function createSensors({
 
     async fixesOf(readings: LocationReading[]): Promise<Fix[]> {
       const newest = readings.at(-1);
-      if (newest && isPrompt()) clock.noteDelay(Date.now() - newest.t);
+      if (newest) clock.noteDelay(Date.now() - newest.t, isPrompt());
       const toGnssAltitude = await geoidConversion();
       return readings.map(({ altitudeM, ...reading }) => ({
         kind: "fix",
