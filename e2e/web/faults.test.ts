@@ -113,6 +113,6 @@ test("a tile that throws, then a whole screen, never stops the recording", async
   await page.evaluate(() => {
     globalThis.faulty = false;
   });
-  await page.getByRole("button", { name: "End flight" }).click();
+  await page.getByRole("button", { name: "End flight" }).click({ delay: 2500 });
   await expectWholeFlight(page, fixes);
 });

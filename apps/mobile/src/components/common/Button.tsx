@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { ActivityIndicator, Pressable } from "react-native";
+import { ActivityIndicator, Pressable, type PressableProps } from "react-native";
 
 import { cn } from "@/theme/cn";
 import { type ColorName, useColors } from "@/theme/theme";
@@ -22,6 +22,8 @@ export type ButtonProps = {
   large?: boolean;
   disabled?: boolean;
   busy?: boolean;
+  /** From `useHold`, for a button that acts only when held. */
+  hold?: PressableProps;
   className?: string;
   testID?: string;
 };
@@ -37,6 +39,7 @@ export function Button(props: ButtonProps) {
       aria-busy={busy}
       disabled={disabled}
       onPress={() => onPress()}
+      {...props.hold}
       testID={testID}
       className={cn(
         "flex-row items-center justify-center gap-2 rounded-xl border px-4 py-2 active:opacity-60",

@@ -8,6 +8,7 @@ import { useDispatch } from "react-redux";
 import { useAppSelector } from "@/store/hooks";
 import { endRequested } from "@/store/recording/recordingSlice";
 import { commonIds } from "@/testIds/common";
+import { useHold } from "../cockpit/useHold";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 
@@ -15,6 +16,7 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation(["common", "cockpit"]);
   const dispatch = useDispatch();
   const recording = useAppSelector((state) => state.recording.flight !== null);
+  const { holding, pressable } = useHold(() => dispatch(endRequested()));
   return (
     <View className="flex-1 bg-ground">
       <EmptyState icon={TriangleAlert} title={t("error.crashed")}>
@@ -23,8 +25,9 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
           <Button
             large
             variant="danger"
-            label={t("cockpit:menu.end")}
-            onPress={() => dispatch(endRequested())}
+            label={t(holding ? "cockpit:holding" : "cockpit:menu.end")}
+            onPress={pressable.onPress}
+            hold={pressable}
           />
         )}
       </EmptyState>
