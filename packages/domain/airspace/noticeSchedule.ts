@@ -34,6 +34,15 @@ function readGroups(schedule: string, place: LatLon): Group[] {
   let month: number | null = null;
   const take = (token: string) => tokens[at] === token && ++at > 0;
 
+  let lastSun: { midnight: number; times: ReturnType<typeof getTimes> } | undefined;
+  function sunOn(midnight: number) {
+    if (lastSun?.midnight !== midnight) {
+      const noon = new Date(midnight + (12 - place.lon / 15) * HOUR_MS);
+      lastSun = { midnight, times: getTimes(noon, place.lat, place.lon) };
+    }
+    return lastSun.times;
+  }
+
   function dayOfMonth(): number {
     if (MONTHS.includes(tokens[at] ?? "")) month = MONTHS.indexOf(tokens[at++] ?? "");
     const day = Number(tokens[at++]);
@@ -65,8 +74,7 @@ function readGroups(schedule: string, place: LatLon): Group[] {
       const sign = take("PLUS") ? 1 : take("MINUS") ? -1 : 0;
       const shiftMs = sign && sign * Number(tokens[at++]) * MINUTE_MS;
       return (midnight) => {
-        const noon = new Date(midnight + (12 - place.lon / 15) * HOUR_MS);
-        const sun = getTimes(noon, place.lat, place.lon)[token === "SR" ? "sunrise" : "sunset"];
+        const sun = sunOn(midnight)[token === "SR" ? "sunrise" : "sunset"];
         if (!sun || Number.isNaN(shiftMs)) throw new RangeError(schedule);
         return sun.getTime() + shiftMs;
       };

@@ -6,6 +6,8 @@ export const MAX_ENTRIES = 100_000;
 /** Lines, words, cells or tags, which each take far more memory than their bytes. */
 export const MAX_PARTS = 2_000_000;
 
+export const MAX_KML_TEXT_LENGTH = 2_000_000;
+
 const LINES = /\r\n?|\n/g;
 
 /** What to count in each format, and how many may be found. */
@@ -27,6 +29,8 @@ const COUNTS: Record<"zones" | "notices" | PlacesFormat, [RegExp, number][]> = {
   ],
   kml: [
     [/<(?:\w{1,20}:)?(?:Placemark|coordinates)/g, 2 * MAX_ENTRIES],
+    // The XML parser takes dozens of bytes for each character of one element's text.
+    [new RegExp(`<[^<]{${MAX_KML_TEXT_LENGTH}}`, "g"), 0],
     [/[<,]|[^>\s]\s/g, MAX_PARTS],
   ],
 };

@@ -23,11 +23,11 @@ test("a build without a server says so, and shows wind once the pilot names one"
   render(
     <Provider store={store}>
       <NavigationContainer>
-        <Portal.Host>
-          <I18nextProvider i18n={i18n}>
+        <I18nextProvider i18n={i18n}>
+          <Portal.Host>
             <WeatherPage />
-          </I18nextProvider>
-        </Portal.Host>
+          </Portal.Host>
+        </I18nextProvider>
       </NavigationContainer>
     </Provider>,
   );
