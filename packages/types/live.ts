@@ -6,6 +6,8 @@ import * as z from "zod";
 /** Over two days at a fix a second. */
 export const MAX_SEQ = 200_000;
 export const MAX_POINTS_IN_CALL = 5000;
+export const MAX_POINTS_BYTES = 2_000_000;
+export const MAX_POINTS_IN_REPLY = 50_000;
 export const MAX_PHOTO_BYTES = 10_000_000;
 export const MAX_CLIP_BYTES = 30_000_000;
 export const MAX_CLIP_SEC = 10;
@@ -51,8 +53,11 @@ export const followQuerySchema = z.object({
   after: z.coerce.number().int().min(0).max(MAX_SEQ).default(0),
   /** The flight that `after` counts in. A personal link moves on to the next flight. */
   flight: flightIdSchema.optional(),
-  limit: z.coerce.number().int().min(1).max(50_000).default(50_000),
+  limit: z.coerce.number().int().min(1).max(MAX_POINTS_IN_REPLY).default(MAX_POINTS_IN_REPLY),
 });
+
+/** Not held to the years of a sent time, which its offset can carry it out of. */
+const storedTime = { t: z.iso.datetime() };
 
 export const liveViewSchema = z.object({
   pilot: z.string(),
@@ -60,7 +65,9 @@ export const liveViewSchema = z.object({
   flightId: flightIdSchema.nullable(),
   ended: z.boolean(),
   more: z.boolean(),
-  points: z.array(sentPointSchema.extend({ mediaUrl: z.string().startsWith("/live/").nullable() })),
+  points: z.array(
+    sentPointSchema.extend({ ...storedTime, mediaUrl: z.string().startsWith("/live/").nullable() }),
+  ),
 });
 
 export const publicListQuerySchema = z.object({
@@ -73,7 +80,7 @@ export const publicFlightSchema = z.object({
   pilot: z.string(),
   startedAt: z.string(),
   ended: z.boolean(),
-  last: livePositionSchema,
+  last: livePositionSchema.extend(storedTime),
 });
 
 export type LiveOpening = z.infer<typeof liveOpeningSchema>;

@@ -21,7 +21,7 @@ function keyOf(rule: RateRule, subject: string): string {
 /** One subscriber holds a whole IPv6 /64. */
 function networkOf(address: string): string {
   if (!isIPv6(address)) return address;
-  const parsed = ipaddr.process(address);
+  const parsed = ipaddr.process(address.replace(/%.*/, ""));
   return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(":") : parsed.toString();
 }
 

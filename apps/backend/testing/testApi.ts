@@ -78,7 +78,10 @@ export function glideUpload(flownSec: number, fields = {}, practice = false) {
 
 /** A JPEG's signature, and then counting bytes. */
 export function photoBytes(size = 1000): Buffer {
-  const bytes = Buffer.from(Uint8Array.from({ length: size }, (_, index) => index % 251));
+  const bytes = Buffer.alloc(
+    size,
+    Uint8Array.from({ length: 251 }, (_, index) => index),
+  );
   bytes.set([0xff, 0xd8, 0xff, 0xe0]);
   return bytes;
 }

@@ -39,6 +39,16 @@ describe("a follow link", () => {
     expect(readFollowLink(`Follow me:\r\n<${writeFollowLink(link)}>.`)).toEqual(link);
   });
 
+  it("gives a link that reads back as itself, or nothing, once a valid one is damaged", () => {
+    const valid = writeFollowLink({ server: "https://club.example:8787/glider", token: "a-B_9" });
+    fc.assert(
+      fc.property(fc.nat(valid.length), fc.nat(3), fc.string(), (at, cut, added) => {
+        const link = readFollowLink(valid.slice(0, at) + added + valid.slice(at + cut));
+        if (link) expect(readFollowLink(writeFollowLink(link))?.token).toBe(link.token);
+      }),
+    );
+  });
+
   it("gives a web address or nothing, whatever is pasted", () => {
     const parts = fc.oneof(
       fc.string(),

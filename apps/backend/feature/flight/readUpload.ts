@@ -21,7 +21,7 @@ function hasTooManyValues(text: string): boolean {
 }
 
 function parseBody(body: ArrayBuffer) {
-  const text = Buffer.from(body).toString();
+  const text = new TextDecoder().decode(body);
   if (hasTooManyValues(text)) {
     throw new InputError("badUpload", `The body holds over ${MAX_UPLOAD_VALUES} values.`);
   }

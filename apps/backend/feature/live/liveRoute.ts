@@ -1,6 +1,6 @@
 import { HOUR_MS } from "@packages/domain/time/durations";
 import type { FlightId } from "@packages/domain/track/ids";
-import { liveOpeningSchema, pointBatchSchema } from "@packages/types/live";
+import { liveOpeningSchema, MAX_POINTS_BYTES, pointBatchSchema } from "@packages/types/live";
 import { Hono } from "hono";
 import { HTTPException } from "hono/http-exception";
 
@@ -46,7 +46,7 @@ export function createLiveRoute(parts: Parts): Hono {
         await auth.claimsOf(bearerToken(c));
         await next();
       },
-      limitBody(2_000_000),
+      limitBody(MAX_POINTS_BYTES),
       validate("json", pointBatchSchema),
       async (c) => {
         const flightId = flightIdParam(c);

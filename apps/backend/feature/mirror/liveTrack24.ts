@@ -13,7 +13,7 @@ export type LiveTrack24 = ReturnType<typeof createLiveTrack24>;
 type Query = Record<string, string | number>;
 
 const TIMEOUT_MS = 10_000;
-const MAX_REPLY_BYTES = 4096;
+export const MAX_REPLY_BYTES = 4096;
 /** SkyLines' refusals: a bad value, an unknown key or session, and no account. */
 const REFUSALS = [400, 404, 501];
 
@@ -57,8 +57,9 @@ export function createLiveTrack24({ url, user, password }: MirrorAccount, stoppe
   return {
     /** A new session id, which carries the account's number. */
     async login(): Promise<number | null> {
-      const userId = Number(await call("client.php", { op: "login", user, pass: password }));
-      if (Number.isNaN(userId)) throw new Error("The mirror answered with no user id.");
+      const text = (await call("client.php", { op: "login", user, pass: password })) ?? "0";
+      if (!/^\d+$/.test(text)) throw new Error("The mirror answered with no user id.");
+      const userId = Number(text);
       return userId === 0
         ? null
         : (0x80000000 | (randomInt(128) << 24) | (userId & 0xffffff)) >>> 0;

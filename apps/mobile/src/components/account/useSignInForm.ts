@@ -16,6 +16,7 @@ export const SIGN_IN_MODES = ["login", "register"] as const;
 export function useSignInForm(onDone?: () => void) {
   const { t } = useTranslation("account");
   const [mode, setMode] = useState<(typeof SIGN_IN_MODES)[number]>("login");
+  const [triedMode, setTriedMode] = useState(mode);
   const server = useAppSelector(selectServerUrl);
   const displayName = useAppSelector(pilotNamePreference.select);
   const { adopt } = useAccount();
@@ -31,12 +32,14 @@ export function useSignInForm(onDone?: () => void) {
       mode === "login"
         ? validateWith(loginSchema)
         : validateWith(registerSchema, { password: passwordHint }),
-    onSubmit: (values) =>
-      run(async () => {
+    onSubmit: (values) => {
+      setTriedMode(mode);
+      return run(async () => {
         await adopt(server, await accountApi[mode](server, values));
         onDone?.();
-      }),
+      });
+    },
   });
 
-  return { form, mode, setMode, passwordHint, busy, fault };
+  return { form, mode, setMode, passwordHint, busy, fault: triedMode === mode ? fault : undefined };
 }

@@ -5,7 +5,7 @@ import Link2Off from "lucide-react-native/icons/link-2-off";
 import Radio from "lucide-react-native/icons/radio";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
+import { Linking, useWindowDimensions, View } from "react-native";
 
 import { api } from "@/api/client";
 import { useFormat } from "@/hooks/useFormat";
@@ -13,6 +13,7 @@ import { useRouteParams } from "@/navigation/useRouteParams";
 import { BUILT_IN_SERVER } from "@/platform/builtInServer";
 import { useAppSelector } from "@/store/hooks";
 import { selectServerUrl } from "@/store/server";
+import { cn } from "@/theme/cn";
 import { Banner } from "../common/Banner";
 import { EmptyState } from "../common/EmptyState";
 import { Page } from "../common/Page";
@@ -27,6 +28,8 @@ function Follow(link: FollowLink) {
   const format = useFormat();
   const { followed, error, gone } = useFollowedFlight(link);
   const [photo, setPhoto] = useState<FollowedPoint | null>(null);
+  const { width, height } = useWindowDimensions();
+  const wide = width > height;
   const fileOf = (pin: FollowedPoint) =>
     api.getUri({ baseURL: link.server, url: `${pin.mediaUrl}` });
   const last = followed && lastPosition(followed.track);
@@ -52,14 +55,14 @@ function Follow(link: FollowLink) {
         <Banner tone="warning" text={t("common:error.offline")} className="mx-3 mb-2" />
       ) : null}
       {last ? (
-        <>
+        <View className={cn("flex-1", wide && "flex-row")}>
           <FollowMap
             track={followed.track}
             last={last}
             onPin={(pin) => (isClip(pin) ? Linking.openURL(fileOf(pin)) : setPhoto(pin))}
           />
-          <LastPosition track={followed.track} last={last} />
-        </>
+          <LastPosition track={followed.track} last={last} beside={wide} />
+        </View>
       ) : (
         <EmptyState icon={Radio} title={t("follow.notYet")} text={t("follow.notYetHint")} />
       )}
@@ -69,7 +72,7 @@ function Follow(link: FollowLink) {
             source={fileOf(photo)}
             accessibilityLabel={t("follow.photo")}
             contentFit="contain"
-            style={{ height: 320 }}
+            style={{ height: height * 0.65 }}
           />
         </Sheet>
       )}

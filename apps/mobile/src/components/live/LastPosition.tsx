@@ -6,17 +6,24 @@ import { View } from "react-native";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { liveIds as ids } from "@/testIds/live";
+import { cn } from "@/theme/cn";
 import { Stat } from "../common/Stat";
 import { Text } from "../common/Text";
 
-export function LastPosition({ track, last }: { track: FollowedTrack; last: FollowedPoint }) {
+type Props = {
+  track: FollowedTrack;
+  last: FollowedPoint /** A narrow column beside the map. */;
+  beside?: boolean;
+};
+
+export function LastPosition({ track, last, beside }: Props) {
   const { t } = useTranslation("live");
   const format = useFormat();
   const age = format.age(useNow(SECOND_MS) - last.t);
   const { value, unit } = format.altitude(last.alt);
   return (
-    <View className="w-full max-w-2xl gap-1.5 self-center px-3 py-2">
-      <View className="flex-row gap-2">
+    <View className={cn("gap-1.5 px-3 py-2", beside ? "w-52" : "w-full max-w-2xl self-center")}>
+      <View className="flex-row flex-wrap gap-2">
         <Stat label={t("follow.age")} value={t("follow.ago", { age })} testID={ids.age} />
         <Stat label={t("follow.altitude")} value={value} unit={unit} testID={ids.altitude} />
       </View>

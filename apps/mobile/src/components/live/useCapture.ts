@@ -1,3 +1,4 @@
+import { distanceM } from "@packages/domain/geo/sphere";
 import { mediaIdSchema } from "@packages/domain/live/ids";
 import { liveHoldPoint } from "@packages/domain/tracker/readings";
 import { MAX_CLIP_BYTES, MAX_PHOTO_BYTES } from "@packages/types/live";
@@ -10,6 +11,8 @@ import { type CaptureKind, capture } from "@/platform/camera";
 import { mediaFiles } from "@/platform/mediaFiles";
 import { liveQueueRepository } from "@/repositories/liveQueueRepository";
 import { mediaQueued } from "@/store/live/liveSlice";
+
+const LANDING_FIELD_M = 300;
 
 /** Where a pin would go now. While the track holds after a landing, so do its pins. */
 function selectPin({ recording: { flight, tracker }, live }: RootState) {
@@ -33,6 +36,9 @@ export function useCapture(): (kind: CaptureKind) => Promise<void> {
   async function take(kind: CaptureKind) {
     const pinBefore = selectPin(store.getState());
     if (!pinBefore) return "needsLive";
+    // A clip is sent as the camera wrote it, perhaps with the place that the hold keeps back.
+    const here = store.getState().recording.tracker.fix ?? pinBefore;
+    if (kind === "clip" && distanceM(here, pinBefore) > LANDING_FIELD_M) return "clipHeld";
     const taken = await capture(kind);
     if (typeof taken === "string") return taken;
 

@@ -20,7 +20,7 @@ const transfer = (credentials: Credentials) => ({
   timeout: 3 * MINUTE_MS,
 });
 
-const titleLine = (title: string) => title.replace(/\s+/g, " ").slice(0, 120);
+const titleLine = (title: string) => title.replace(/[\s\p{Cc}]+/gu, " ").slice(0, 120);
 
 async function send(upload: StoredUpload, flight: Flight | null, credentials: Credentials) {
   if (!flight || flight.origin === "practice")

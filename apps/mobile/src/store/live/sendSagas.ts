@@ -1,9 +1,8 @@
-import { MINUTE_MS, SECOND_MS } from "@packages/domain/time/durations";
+import { SECOND_MS } from "@packages/domain/time/durations";
 import { i18n } from "@packages/i18n/i18n";
-import type { Action } from "@reduxjs/toolkit";
 import { addNetworkStateListener } from "expo-network";
-import { buffers, eventChannel } from "redux-saga";
-import { actionChannel, call, delay, put, race, select, take, takeEvery } from "typed-redux-saga";
+import { eventChannel } from "redux-saga";
+import { call, put, select, takeEvery } from "typed-redux-saga";
 
 import { type Credentials, credentialKeeper } from "@/api/credentials";
 import { changeChannel } from "@/db/changeChannel";
@@ -28,30 +27,8 @@ import {
   sendingEnded,
   uploadRequested,
 } from "./liveSlice";
+import { runOn } from "./runOn";
 import { sendNextMedia, sendPositions } from "./sendLive";
-
-const LONGEST_WAIT_MS = 5 * MINUTE_MS;
-
-/**
- * Runs `job` now and after each trigger, one run at a time. The job may ask to run again after a
- * wait. Waits are for when no fix arrives, as after End: in flight a trigger always comes first.
- */
-function* runOn(
-  triggers: ((action: Action) => boolean)[],
-  job: () => Generator<unknown, number | undefined>,
-) {
-  const triggered = yield* actionChannel(triggers, buffers.sliding(1));
-  for (let failures = 0; ; ) {
-    let waitMs: number | undefined;
-    try {
-      waitMs = yield* job();
-      failures = 0;
-    } catch {
-      waitMs = Math.min(LONGEST_WAIT_MS, 2 * SECOND_MS * 2 ** failures++);
-    }
-    yield* race([take(triggered), ...(waitMs ? [delay(waitMs)] : [])]);
-  }
-}
 
 function whenSignedIn(job: (credentials: Credentials) => Generator<unknown, unknown>) {
   return function* () {
@@ -88,7 +65,7 @@ export function* keepSendingPositions() {
 /** Apart from the positions, so that a slow clip never delays them. */
 export function* keepSendingMedia() {
   yield* runOn(
-    [mediaQueued.match, positionsDue.match, chanceToSend.match, sendingEnded.match],
+    [mediaQueued.match, chanceToSend.match, sendingEnded.match],
     whenSignedIn(function* (credentials) {
       for (;;) {
         const outcome = yield* call(sendNextMedia, credentials, mediaFiles);
@@ -97,6 +74,7 @@ export function* keepSendingMedia() {
         else yield* put(noticeShown({ text: i18n.t("live:capture.refused") }));
       }
     }),
+    positionsDue.match,
   );
 }
 
