@@ -98,10 +98,13 @@ test("a recorded FLARM flight shows its traffic, and a head-on course raises eac
       (line) => line.startsWith("$PFLAU") && line.split(",")[5] === String(level),
     );
     await transmit(page, "FLARM", SERIAL, `\n${lines.splice(0, until + 1).join("\n")}\n`);
-    if (level > 0)
-      await expect(page.getByTestId("alert.card")).toContainText(
-        `Traffic! Level ${level}12 o'clock`,
-      );
+    if (level === 0) break;
+    const card = page.getByTestId("alert.card");
+    await expect(card).toContainText(`Traffic! Level ${level}12 o'clock`);
+    const { y, height } = await card.boundingBox();
+    expect((await page.getByTestId("cockpit.page").boundingBox()).y).toBeGreaterThanOrEqual(
+      y + height,
+    );
   }
   await expect(page.getByTestId("alert.card")).toHaveCount(0);
 });
@@ -111,6 +114,9 @@ test("the glasses get whole frames with the chosen values, and none while they s
 }) => {
   await pair(page, { Glasses: Object.values(GLASSES) });
   await press(page, "devices.glasses.speed", "devices.glasses.clock");
+  await transmit(page, "Glasses", GLASSES.replies, [0xff, 0x05, 0x01, 0x07, 0x01, 64, 0xaa]);
+  await expect(page.getByTestId("devices.paired")).toContainText(/Battery64/);
+  await page.getByTestId("devices.brightness").click({ position: { x: 2, y: 24 } });
   await fly(page);
   const written = async () => Buffer.from(await page.evaluate(() => fakeDevices.Glasses.written));
   await expect(async () => {
@@ -128,6 +134,8 @@ test("the glasses get whole frames with the chosen values, and none while they s
   await expect.poll(async () => (await written()).length).toBeGreaterThan(stoppedAt);
 
   const bytes = await written();
+  expect(bytes.includes(Buffer.from(activeLook.askBattery(1)))).toBe(true);
+  expect(bytes.includes(Buffer.from(activeLook.brightness(0)))).toBe(true);
   expect(bytes.toString("latin1")).toContain("Time");
   for (let at = 0; at < stoppedAt; at += bytes[at + 3]) {
     expect([bytes[at], bytes[at + bytes[at + 3] - 1]]).toEqual([0xff, 0xaa]);

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { readFinalGlide } from "../course/finalGlide";
 import { nextIndex } from "../course/progress";
 import { exampleScene } from "./exampleScene";
 
@@ -12,5 +13,6 @@ test("the example is in the air, past its start, with airspace and ground known"
   }
   expect(climbing.tracker.vario.climbMs).toBeGreaterThan(1);
   expect(climbing.scenery.targets).toHaveLength(1);
+  expect(readFinalGlide(gliding.tracker).marginM).toBeGreaterThan(0);
   expect(gliding.tracker.vario.glideRatio).toBeGreaterThan(5);
 });

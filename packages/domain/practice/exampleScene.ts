@@ -19,6 +19,7 @@ export type Scenery = {
 };
 
 const START_T = Date.UTC(2026, 5, 21, 11, 30);
+const POLAR = { glideRatio: 8, speedMs: 10 };
 const FIXES_FLOWN = { climbing: 178, gliding: 490 };
 export type ExampleMoment = keyof typeof FIXES_FLOWN;
 
@@ -106,6 +107,7 @@ export function exampleScene(moment: ExampleMoment): {
   const land = { groundAltM, airspace: createAirspace([[exampleZone()]]) };
   const task = { kind: "task", t: START_T, task: exampleTask() } as const;
   let tracker = stepTracker(initialTracker("flight"), task).state;
+  tracker = stepTracker(tracker, { kind: "polar", t: START_T, polar: POLAR }).state;
   let trail = EMPTY_TRAIL;
   for (const fix of practiceFlight({ startT: START_T }).slice(0, FIXES_FLOWN[moment])) {
     tracker = stepTracker(tracker, fix, land).state;

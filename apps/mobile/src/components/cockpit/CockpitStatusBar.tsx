@@ -111,8 +111,8 @@ export function CockpitStatusBar({ middle }: { middle?: ReactNode }) {
   return (
     <View className="min-h-11 flex-row items-center gap-2 px-3">
       <RecordingStatus />
-      <View className="-mx-1 flex-1 flex-row">{middle}</View>
       <Signal />
+      <View className="-mx-1 flex-1 flex-row">{middle}</View>
       <LiveStatus />
       <Battery />
       <ErrorBoundary fallback={null}>

@@ -22,13 +22,13 @@ export function targetColor({ level, dim }: SeenTarget, colors: Colors): string 
   return dim ? colors.edge : colors.gnss;
 }
 
-/** Relative height, climb, and age: +120 m ▲1.5 8 s. */
+/** Relative height, climb, and age: +120 m ▲1.5 · 8 s. */
 export function targetLabel({ aboveM, climbMs, ageMs, level }: SeenTarget, format: Format): string {
   return [
     "!".repeat(level),
     aboveM !== null && format.altitude(aboveM, { signed: true }).text,
     climbMs && (climbMs > 0 ? "▲" : "▼") + format.vario(Math.abs(climbMs), { signed: false }).value,
-    ageMs >= AGE_FROM_MS && format.age(ageMs),
+    ageMs >= AGE_FROM_MS && `· ${format.age(ageMs)}`,
   ]
     .filter(Boolean)
     .join(" ");

@@ -85,7 +85,10 @@ export function AlertCards({ children }: { children: ReactNode }) {
           </ContainedOverlay>
         </View>
       )}
-      <SafeAreaInsetsContext value={alert ? belowCard : insets}>{children}</SafeAreaInsetsContext>
+      {/* A sheet fills this frame, and so leaves the card in view. */}
+      <View className="flex-1">
+        <SafeAreaInsetsContext value={alert ? belowCard : insets}>{children}</SafeAreaInsetsContext>
+      </View>
     </>
   );
 }
