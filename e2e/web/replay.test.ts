@@ -32,6 +32,49 @@ async function dragAcross(page, element, from, to) {
   await page.mouse.up();
 }
 
+/** Two fingers about the middle, from `fromDp` apart to `toDp`. One lands and lifts before the other. */
+async function pinch(element, fromDp, toDp) {
+  const { x, y, width, height } = await element.boundingBox();
+  const session = await element.page().context().newCDPSession(element.page());
+  const touch = (type, touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const fingers = (apartDp) =>
+    [-0.5, 0.5].map((side, id) => ({ id, x: x + width / 2 + side * apartDp, y: y + height * 0.4 }));
+  await touch("touchStart", fingers(fromDp).slice(0, 1));
+  await touch("touchStart", fingers(fromDp));
+  for (let step = 1; step <= 12; step++) {
+    await touch("touchMove", fingers(fromDp + ((toDp - fromDp) * step) / 12));
+  }
+  await touch("touchEnd", fingers(toDp).slice(1));
+  await touch("touchEnd", []);
+  await session.detach();
+}
+
+test.describe("on a touch screen", () => {
+  test.use({ hasTouch: true });
+
+  test("a pinch zooms the chart and the 3D view, and leaves the cursor", async ({ page }) => {
+    const part = await openReplay(page, [GLIDE, THERMAL, GLIDE]);
+    await press(page, "replay.nextThermal");
+    const time = await part("time").textContent();
+    const widthOf = async (id) => (await part(id).boundingBox()).width;
+
+    const whole = await part("line.baro").getAttribute("d");
+    await pinch(part("chart"), 60, 220);
+    await expect(part("line.baro")).not.toHaveAttribute("d", whole);
+    await pinch(part("chart"), 300, 30);
+    await expect(part("line.baro")).toHaveAttribute("d", whole);
+    await expect(part("time")).toHaveText(time);
+
+    await press(page, "replay.view.scene");
+    await expect(part("scene.track")).toHaveAttribute("d", /L/);
+    const fittedDp = await widthOf("scene.track");
+    await pinch(part("scene"), 50, 200);
+    await expect.poll(() => widthOf("scene.track")).toBeGreaterThan(fittedDp * 1.15);
+    expect(await page.evaluate(() => visualViewport.scale)).toBe(1);
+  });
+});
+
 test("one cursor drives the chart, the map, the 3D view and the cockpit", async ({ page }) => {
   const part = await openReplay(page, [GLIDE, THERMAL, GLIDE]);
   await expect(part("stat.thermals")).toContainText("1");
@@ -61,7 +104,7 @@ test("one cursor drives the chart, the map, the 3D view and the cockpit", async 
   // The thermal lies halfway along the track, in the middle of the map's padded area.
   const { width, height } = await part("map").boundingBox();
   await expect(async () => {
-    await part("map").click({ position: { x: width / 2 - 18, y: height / 2 + 4 } });
+    await part("map").click({ position: { x: width / 2 - 18, y: height / 2 - 5 } });
     await expect(part("time")).toContainText(/20:(0[4-9]|10):/, { timeout: 1000 });
   }).toPass();
 

@@ -87,12 +87,27 @@ export const logbookRepository = {
     return row?.id ?? null;
   },
 
-  async saveFacts(sql: Sql, id: FlightId, facts: TrackFacts): Promise<void> {
+  async saveFacts(
+    sql: Sql,
+    id: FlightId,
+    facts: TrackFacts,
+    details?: Omit<FlightDetails, "title">,
+  ): Promise<void> {
     const { site, practice, signed, fingerprint, figures } = facts;
     await sql.run(
-      `UPDATE logbook SET site = ?, practice = ?, signed = ?, fingerprint = ?, figures = ?
+      `UPDATE logbook SET site = ?, practice = ?, signed = ?, fingerprint = ?, figures = ?,
+         glider = coalesce(?, glider), notes = coalesce(?, notes)
        WHERE flight_id = ?`,
-      [site, Number(practice), Number(signed), fingerprint, JSON.stringify(figures), id],
+      [
+        site,
+        Number(practice),
+        Number(signed),
+        fingerprint,
+        JSON.stringify(figures),
+        details?.glider ?? null,
+        details?.notes ?? null,
+        id,
+      ],
     );
   },
 

@@ -26,7 +26,7 @@ import { type Player, useCursorFix, usePlayback } from "./usePlayer";
 
 type Props = { player: Player; score: XcScore | null; colorOf: (knot: Knot) => string };
 
-const PADDING = { top: 68, right: 60, bottom: 60, left: 24 };
+const PADDING = { top: 68, right: 60, bottom: 78, left: 24 };
 const FOLLOW_ZOOM = 13.5;
 const TILE_DP = 512;
 const STEP_DP = 2;

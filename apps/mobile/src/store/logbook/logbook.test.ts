@@ -116,6 +116,18 @@ test("each refusal has its cause and stops no other file", async () => {
     expect(cause).toBe(name === "a.json" ? "archiveDamaged" : name);
 });
 
+test("a flight that cannot be stored costs no other in its batch", async () => {
+  await database.run(`CREATE TRIGGER refuses BEFORE INSERT ON originals WHEN new.name = 'b.igc'
+    BEGIN SELECT raise(ABORT, 'full'); END`);
+  const files = ["a", "b", "c"].map((name, day) => picked(`${name}.igc`, igcOn(day)));
+  expect(await importFiles(files, goOn)).toEqual({
+    imported: 2,
+    duplicates: 0,
+    refused: [{ name: "b.igc", cause: "failed" }],
+  });
+  expect(await logbookRepository.list()).toHaveLength(2);
+});
+
 test("a cancelled import keeps what it has stored", async () => {
   const files = [0, 1, 2].map((day) => picked("a.igc", igcOn(day)));
   expect(await importFiles(files, (done) => done < 1)).toMatchObject({ imported: 1 });
