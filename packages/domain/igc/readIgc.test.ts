@@ -114,6 +114,33 @@ describe("refusals", () => {
     await expect(readIgc(bytes)).rejects.toMatchObject({ code });
   });
 
+  it("gives an InputError or a dated file, whatever the lines", async () => {
+    const start = fc.constantFrom(
+      "",
+      "B",
+      "B1200004630000N",
+      "I",
+      "I013636",
+      "HFDTE",
+      "HFALG",
+      "L",
+    );
+    const line = fc.tuple(start, fc.string({ unit: "binary" })).map((parts) => parts.join(""));
+    const lines = fc.array(fc.oneof(line, fc.constantFrom(DATE, ...run(100, 3))));
+    await fc.assert(
+      fc.asyncProperty(
+        fc.oneof(
+          fc.uint8Array(),
+          lines.map((all) => igcBytes(...all)),
+        ),
+        async (bytes) => {
+          const result = await readIgc(bytes).catch((error) => error);
+          if (!(result instanceof InputError)) expect(result.date).toMatch(/^\d{4}-\d\d-\d\d$/);
+        },
+      ),
+    );
+  });
+
   it("gives sound fixes or an InputError, whatever is done to a file", async () => {
     const clean = igcBytes(
       DATE,

@@ -45,9 +45,9 @@ const HEADER_RECORD = 72;
 const EXTENSION_RECORD = 73;
 const NOTE_RECORD = 76;
 const MAKER_LETTER = 88;
-const LONGEST_TEXT_LINE = 300;
+export const LONGEST_TEXT_LINE = 300;
 /** Real files have a few dozen header lines; this bounds the text decoded from a hostile one. */
-const MOST_TEXT_LINES = 5000;
+export const MOST_TEXT_LINES = 5000;
 /** Over 200 m, the geoid changes by a few centimetres at most. */
 const SAME_GEOID_DEG = 0.002;
 

@@ -46,6 +46,18 @@ it("gives the right bytes or an InputError, whatever is done to an archive", asy
   );
 });
 
+it("gives entries or an InputError for any bytes before an end record", async () => {
+  const endRecord = fc.uint8Array({ minLength: 18, maxLength: 18, max: 2 });
+  await fc.assert(
+    fc.asyncProperty(fc.uint8Array({ size: "medium" }), endRecord, async (body, end) => {
+      const result = await unpacked(Uint8Array.of(...body, 80, 75, 5, 6, ...end)).catch(
+        (error) => error,
+      );
+      if (!(result instanceof InputError)) expect(result).toEqual([]);
+    }),
+  );
+});
+
 function bombDeclaring(bytes) {
   const archive = zipSync({ bomb: new Uint8Array(2_000_000) });
   const view = new DataView(archive.buffer);

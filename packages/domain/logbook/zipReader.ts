@@ -14,10 +14,10 @@ export type ZipEntry = { name: string; read: (maxBytes: number) => Promise<Uint8
 export const MAX_ZIP_BYTES = 4_000_000_000;
 export const MAX_ZIP_ENTRIES = 65_000;
 
-const MAX_DIRECTORY_BYTES = 30_000_000;
+export const MAX_DIRECTORY_BYTES = 30_000_000;
 /** Tracks shrink about tenfold. An archive that promises far more is a bomb. */
 const MAX_GROWTH = 200;
-const HARMLESS_BYTES = 100_000_000;
+export const HARMLESS_BYTES = 100_000_000;
 const INFLATE_STEP_BYTES = 16_384;
 
 const END_SIGNATURE = 0x06054b50;
@@ -38,7 +38,8 @@ type DirectoryRow = {
 
 export const damagedArchive = () =>
   new InputError("archiveDamaged", "The archive is damaged or incomplete.");
-const tooLarge = () => new InputError("archiveTooLarge", "The archive unpacks to too much data.");
+export const archiveTooLarge = () =>
+  new InputError("archiveTooLarge", "The archive unpacks to too much data.");
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 export async function isZip(source: ByteSource): Promise<boolean> {
@@ -60,7 +61,7 @@ async function readDirectory(source: ByteSource): Promise<DirectoryRow[]> {
   if (end < 0) throw damagedArchive();
   const count = tail.getUint16(end + 10, true);
   const length = tail.getUint32(end + 12, true);
-  if (count > MAX_ZIP_ENTRIES || length > MAX_DIRECTORY_BYTES) throw tooLarge();
+  if (count > MAX_ZIP_ENTRIES || length > MAX_DIRECTORY_BYTES) throw archiveTooLarge();
 
   const directory = await readExactly(source, tail.getUint32(end + 16, true), length);
   const view = viewOf(directory);
@@ -109,7 +110,7 @@ function crcOf(bytes: Uint8Array): number {
 }
 
 async function readEntry(source: ByteSource, row: DirectoryRow, maxBytes: number) {
-  if (Math.max(row.bytes, row.packedBytes) > maxBytes) throw tooLarge();
+  if (Math.max(row.bytes, row.packedBytes) > maxBytes) throw archiveTooLarge();
   const header = viewOf(await readExactly(source, row.offset, ENTRY_HEADER_BYTES));
   const skipped = ENTRY_HEADER_BYTES + header.getUint16(26, true) + header.getUint16(28, true);
   const packed = await readExactly(source, row.offset + skipped, row.packedBytes);
@@ -120,10 +121,10 @@ async function readEntry(source: ByteSource, row: DirectoryRow, maxBytes: number
 
 /** Lists a zip's entries without unpacking any. */
 export async function listZip(source: ByteSource): Promise<ZipEntry[]> {
-  if (source.size > MAX_ZIP_BYTES) throw tooLarge();
+  if (source.size > MAX_ZIP_BYTES) throw archiveTooLarge();
   const rows = await readDirectory(source);
   const total = rows.reduce((sum, row) => sum + Math.max(row.bytes, row.packedBytes), 0);
-  if (total > Math.max(HARMLESS_BYTES, source.size * MAX_GROWTH)) throw tooLarge();
+  if (total > Math.max(HARMLESS_BYTES, source.size * MAX_GROWTH)) throw archiveTooLarge();
   return rows.map((row) => ({
     name: row.name,
     read: (maxBytes) => readEntry(source, row, maxBytes),

@@ -26,6 +26,8 @@ export type Replay = {
 
 /** The tracker's states are immutable, so a checkpoint is only a reference to one. */
 const SAMPLES_PER_CHECKPOINT = 64;
+/** Each keeps a trail alive, so a recording of more than a day has them further apart. */
+const MOST_CHECKPOINTS = 1500;
 
 export function* openReplay(
   samples: readonly StoredSample[],
@@ -35,6 +37,7 @@ export function* openReplay(
   const log = eventLog();
   const start: Moment = { count: 0, tracker: initialTracker(kind), trail: EMPTY_TRAIL };
   const checkpoints = [start];
+  const spacing = Math.max(SAMPLES_PER_CHECKPOINT, Math.ceil(samples.length / MOST_CHECKPOINTS));
   const flownM: number[] = [];
   /** For each fix, how many samples come before it. */
   const samplesBefore: number[] = [];
@@ -50,7 +53,7 @@ export function* openReplay(
         samplesBefore.push(index);
       }
       const count = index + 1;
-      if (count % SAMPLES_PER_CHECKPOINT === 0) checkpoints.push({ count, tracker, trail });
+      if (count % spacing === 0) checkpoints.push({ count, tracker, trail });
     },
   });
   let step = tracking.next();
@@ -66,7 +69,7 @@ export function* openReplay(
   function momentAt(t: number): Moment {
     const count = countAt(t);
     if (count === latest.count) return latest;
-    const checkpoint = checkpoints[Math.floor(count / SAMPLES_PER_CHECKPOINT)] ?? start;
+    const checkpoint = checkpoints[Math.floor(count / spacing)] ?? start;
     const from = latest.count < count && latest.count > checkpoint.count ? latest : checkpoint;
     let { tracker, trail } = from;
     for (const sample of recording.samples.slice(from.count, count)) {

@@ -6,6 +6,7 @@ import { landingPoint, takeoffPoint } from "./runs";
 import {
   changeSegment,
   isGroundTravel,
+  MOST_SEGMENTS,
   recordingTotals,
   type Segment,
   withSegments,
@@ -26,7 +27,7 @@ export function stepPhase(
   if (flight.phase.firstFixT === null) flight.phase = { ...flight.phase, firstFixT: point.t };
   const { open } = flight.phase;
   if (open) {
-    const landing = landingPoint(flight);
+    const landing = flight.phase.segments.length < MOST_SEGMENTS ? landingPoint(flight) : null;
     if (landing) land(flight, open, landing, events);
     else {
       const speedMs = creditedSpeed(flight, point);

@@ -57,8 +57,8 @@ export const BEFORE_TAKEOFF: Phase = {
   autoEnded: false,
 };
 
-/** A segment and its landing take 40 s, so this is more than a day holds. */
-const MOST_SEGMENTS = 2200;
+/** A segment and its landing take 40 s, so this is more than a day holds. The last never lands. */
+export const MOST_SEGMENTS = 2200;
 /** A replay on cleaned altitudes may date a takeoff a little differently. */
 const MARK_SLACK_MS = 20 * SECOND_MS;
 
@@ -66,8 +66,7 @@ export function isGroundTravel({ shown, mark }: Segment): boolean {
   return mark === "auto" ? shown === "vehicle" : mark === "groundTravel";
 }
 
-export function withSegments(phase: Phase, all: readonly Segment[]): Phase {
-  const segments = all.slice(-MOST_SEGMENTS);
+export function withSegments(phase: Phase, segments: readonly Segment[]): Phase {
   const flights = segments.filter((segment) => !isGroundTravel(segment));
   const latest = flights.at(-1);
   const last = segments.at(-1);

@@ -22,7 +22,7 @@ export type Trail = {
 export const EMPTY_TRAIL: Trail = { recent: [], whole: [], spacingMs: 4 * SECOND_MS };
 
 const RECENT_MS = 5 * MINUTE_MS;
-const MOST_WHOLE_POINTS = 1500;
+export const MOST_WHOLE_POINTS = 1500;
 
 export function extendTrail(trail: Trail, { fix, vario }: FlightState): Trail {
   const newest = trail.recent.at(-1);
