@@ -7,6 +7,7 @@ import { type Task, taskIdSchema } from "@packages/domain/task/task";
 import { isoTime } from "@packages/domain/task/taskDay";
 import { MAX_TASK_BYTES } from "@packages/domain/task/taskError";
 import { planOf } from "@packages/domain/task/taskPlan";
+import { textOf } from "@packages/domain/text/textOf";
 import type { Fix } from "@packages/domain/track/fix";
 import type { Command } from "commander";
 
@@ -22,7 +23,7 @@ function flownReport(task: Task, fixes: Fix[]) {
 
 function taskReport(bytes: Uint8Array, fixes: Fix[] | null) {
   const origin = { id: taskIdSchema.parse(randomUUID()), source: "file" } as const;
-  const task = readTask(new TextDecoder().decode(bytes), origin, Date.now());
+  const task = readTask(textOf(bytes), origin, Date.now());
   return {
     turnpoints: task.turnpoints.map(({ name, lat, lon, radius, role }) => ({
       name,
