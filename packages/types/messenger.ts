@@ -51,6 +51,10 @@ export const draftSchema = z.discriminatedUnion("kind", [
   }),
 ]);
 
+export function isSafetyReport(draft: Draft): boolean {
+  return draft.kind === "location" && draft.payload.safety !== undefined;
+}
+
 export const messageSchema = draftSchema.and(
   z.object({
     /** Rises within a competition, in the order in which messages were stored. */

@@ -8,7 +8,7 @@ import { JOIN_CODE_LENGTH, JOIN_CODE_LETTERS } from "@packages/domain/competitio
 import type { UserId } from "@packages/domain/live/ids";
 import { DAY_MS } from "@packages/domain/time/durations";
 import type { Competition, Member, NewCompetition } from "@packages/types/competition";
-import { and, desc, eq, gt, notExists } from "drizzle-orm";
+import { and, desc, eq, gt, inArray } from "drizzle-orm";
 import { HTTPException } from "hono/http-exception";
 
 import type { Db } from "../../infra/database";
@@ -20,6 +20,7 @@ export const MAX_MEMBERS = 1000;
 export const MAX_MEMBERSHIPS = 100;
 
 export type CompetitionRepository = ReturnType<typeof createCompetitionRepository>;
+type Standing = { membership: Membership; revision: number; lastMessageId: number };
 
 const conflict = (message: string) => new HTTPException(409, { message });
 const membersOf = (id: CompetitionId) => eq(members.competitionId, id);
@@ -40,28 +41,6 @@ async function enrol(tx: Db, membership: Membership): Promise<void> {
   }
   await announce(tx, membership.userId);
   await announceAccount(tx, membership.userId);
-}
-
-/** A competition whose organisers have deleted their accounts passes to its longest-standing member. */
-async function succeedOrganisers(db: Db): Promise<void> {
-  const organisers = db
-    .select()
-    .from(members)
-    .where(and(eq(members.competitionId, competitions.id), eq(members.organiser, true)));
-  for (const { id } of await db.select().from(competitions).where(notExists(organisers))) {
-    await db.transaction(async (tx) => {
-      await revise(tx, id);
-      const [first] = await tx
-        .select()
-        .from(members)
-        .where(membersOf(id))
-        .orderBy(desc(members.organiser), members.joinedAt, members.userId)
-        .limit(1);
-      if (first)
-        await tx.update(members).set({ organiser: true }).where(isMember(id, first.userId));
-      else await tx.delete(competitions).where(eq(competitions.id, id));
-    });
-  }
 }
 
 export function createCompetitionRepository(db: Db, now: () => number) {
@@ -109,17 +88,31 @@ export function createCompetitionRepository(db: Db, now: () => number) {
       return row && { ...row, organiserIds, tasks: published.map(({ task }) => task) };
     },
 
-    /** The user's memberships, with how far each competition has got. */
-    standingsOf: (userId: UserId) =>
-      db
+    idsOf: async (userId: UserId) =>
+      (await db.select().from(members).where(eq(members.userId, userId))).map(
+        ({ competitionId }) => competitionId,
+      ),
+
+    /** For each user, their memberships with how far each has got. Undefined for a deleted account. */
+    async standingsOfAll(userIds: readonly UserId[]) {
+      const rows = await db
         .select({
+          user: { id: users.id, tokenVersion: users.tokenVersion },
           membership: members,
-          revision: competitions.revision,
-          lastMessageId: competitions.lastMessageId,
+          reached: { revision: competitions.revision, lastMessageId: competitions.lastMessageId },
         })
-        .from(members)
-        .innerJoin(competitions, eq(competitions.id, members.competitionId))
-        .where(eq(members.userId, userId)),
+        .from(users)
+        .leftJoin(members, eq(members.userId, users.id))
+        .leftJoin(competitions, eq(competitions.id, members.competitionId))
+        .where(inArray(users.id, [...userIds]));
+      const byUser = new Map<UserId, { tokenVersion: number; standings: Standing[] }>();
+      for (const { user, membership, reached } of rows) {
+        const own = byUser.get(user.id) ?? { tokenVersion: user.tokenVersion, standings: [] };
+        if (membership && reached) own.standings.push({ membership, ...reached });
+        byUser.set(user.id, own);
+      }
+      return userIds.map((id) => byUser.get(id));
+    },
 
     members: (id: CompetitionId): Promise<Member[]> =>
       db
@@ -178,13 +171,6 @@ export function createCompetitionRepository(db: Db, now: () => number) {
         .orderBy(desc(liveSessions.startedAt))
         .limit(1);
       return flight?.token ?? null;
-    },
-
-    /** Also removes the competitions that have no member left. */
-    succeedOrganisers: () => succeedOrganisers(db),
-
-    async afterDeletionOf(userId: UserId): Promise<void> {
-      if ((await db.$count(users, eq(users.id, userId))) === 0) await succeedOrganisers(db);
     },
   };
 }

@@ -99,7 +99,7 @@ function membersRoute({ auth, limiter, competitions, tasks, messages, results, n
       return c.json(await results.read(published, waitSec && waitSec * SECOND_MS));
     })
     .get("/messages", validate("query", afterQuery), async (c) =>
-      c.json(await messages.after(c.var.membership, c.req.valid("query").after)),
+      c.json(await messages.after(c.var.id, c.req.valid("query").after, c.var.membership)),
     )
     .post("/messages", validate("json", draftSchema), async (c) => {
       await limiter.spend(POSTS, c.var.membership.userId, c);
@@ -116,8 +116,7 @@ export function createCompetitionRoute(parts: Parts): Hono {
       return next();
     })
     .get("/competitions", requireUser, async (c) => {
-      const own = await competitions.standingsOf(c.var.user.id);
-      const found = own.map(({ membership }) => competitions.find(membership.competitionId));
+      const found = (await competitions.idsOf(c.var.user.id)).map(competitions.find);
       return c.json((await Promise.all(found)).filter(Boolean));
     })
     .post("/competitions", requireUser, validate("json", newCompetitionSchema), async (c) => {

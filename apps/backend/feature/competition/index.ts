@@ -14,6 +14,8 @@ import { createMessageRepository } from "./messageRepository";
 import { createMessenger } from "./messenger";
 import { createPerformanceRepository } from "./performanceRepository";
 import { createResults } from "./results";
+import { createSharedReads } from "./sharedReads";
+import { succeedOrganisers } from "./succession";
 import { createTaskRepository } from "./taskRepository";
 import { createUpkeep } from "./upkeep";
 
@@ -38,12 +40,12 @@ export async function createCompetitionFeatures(services: Services): Promise<Fea
   return [
     {
       routes: createCompetitionRoute({ ...parts, tasks, results, now }),
-      ...createUpkeep(services, { competitions, tasks, performances, judge, results }),
+      ...createUpkeep(services, { tasks, performances, judge, results }),
     },
-    createMessenger(services, parts),
+    createMessenger(services, { ...parts, reads: createSharedReads(competitions, messages) }),
     {
       routes: createGuideRoute({ auth, limiter, db, now }),
-      ...repeat("Clearing competitions", 10 * MINUTE_MS, logger, competitions.succeedOrganisers),
+      ...repeat("Clearing competitions", 10 * MINUTE_MS, logger, () => succeedOrganisers(db)),
     },
   ];
 }

@@ -1,6 +1,7 @@
 import { users } from "@infra/drizzle/schema/account";
 import { competitions, messages } from "@infra/drizzle/schema/competition";
-import type { Draft, Message } from "@packages/types/messenger";
+import type { CompetitionId } from "@packages/domain/competition/ids";
+import { type Draft, isSafetyReport, type Message } from "@packages/types/messenger";
 import { and, eq, gt, or } from "drizzle-orm";
 
 import type { Db } from "../../infra/database";
@@ -42,7 +43,7 @@ export function createMessageRepository(db: Db, now: () => number) {
         await tx.update(competitions).set({ lastMessageId: id }).where(isCompetition);
         await tx.insert(messages).values({
           ...{ id, competitionId, authorId, byOrganiser, draft, draftId: draft.draftId },
-          forOrganisers: draft.kind === "location" && draft.payload.safety !== undefined,
+          forOrganisers: isSafetyReport(draft),
           sentAt: new Date(now()),
         });
         await announce(tx, competitionId);
@@ -50,20 +51,17 @@ export function createMessageRepository(db: Db, now: () => number) {
       });
     },
 
-    /** One page of what this member may read, in order. */
-    async after({ competitionId, userId, organiser }: Membership, id: number): Promise<Message[]> {
-      const readable = or(eq(messages.forOrganisers, false), eq(messages.authorId, userId));
+    /** One page, in order: of what `reader` may read, or of everything. */
+    async after(competitionId: CompetitionId, id: number, reader?: Membership): Promise<Message[]> {
+      const readable =
+        reader?.organiser === false
+          ? or(eq(messages.forOrganisers, false), eq(messages.authorId, reader.userId))
+          : undefined;
       const rows = await db
         .select({ row: messages, author: users.displayName })
         .from(messages)
         .innerJoin(users, eq(users.id, messages.authorId))
-        .where(
-          and(
-            eq(messages.competitionId, competitionId),
-            gt(messages.id, id),
-            organiser ? undefined : readable,
-          ),
-        )
+        .where(and(eq(messages.competitionId, competitionId), gt(messages.id, id), readable))
         .orderBy(messages.id)
         .limit(MESSAGES_IN_PAGE);
       return rows.map(({ row: { id, authorId, byOrganiser, draft, sentAt }, author }) => ({

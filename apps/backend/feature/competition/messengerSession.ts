@@ -3,17 +3,19 @@ import { MINUTE_MS } from "@packages/domain/time/durations";
 import {
   type ClientFrame,
   draftSchema,
+  isSafetyReport,
   type Message,
   type ServerFrame,
 } from "@packages/types/messenger";
 import { HTTPException } from "hono/http-exception";
 import * as z from "zod";
 
-import type { Auth } from "../../middleware/auth";
+import { type Auth, notSignedIn } from "../../middleware/auth";
 import type { RateLimiter } from "../../middleware/rateLimit";
 import type { CompetitionRepository } from "./competitionRepository";
 import type { Membership } from "./membership";
 import { MESSAGES_IN_PAGE, type MessageRepository } from "./messageRepository";
+import type { SharedReads } from "./sharedReads";
 
 export const POSTS = { name: "postMessage", max: 120, windowMs: MINUTE_MS };
 
@@ -22,6 +24,7 @@ export type SessionParts = {
   limiter: RateLimiter;
   competitions: CompetitionRepository;
   messages: MessageRepository;
+  reads: SharedReads;
 };
 export type Session = Awaited<ReturnType<typeof openSession>>;
 
@@ -40,7 +43,7 @@ function isRefusal(error: unknown): error is Error {
 
 /** One signed-in socket. Its methods must be called one at a time. */
 export async function openSession(
-  { auth, limiter, competitions, messages }: SessionParts,
+  { auth, limiter, competitions, messages, reads }: SessionParts,
   { token, known }: Frame<"hello">,
   send: (frame: ServerFrame) => Promise<void>,
 ) {
@@ -49,8 +52,11 @@ export async function openSession(
   const cursors = new Map(known.map(({ id, ...cursor }) => [id, cursor]));
 
   async function sendMessages(membership: Membership, cursor: { after: number }): Promise<void> {
-    const page = await messages.after(membership, cursor.after);
-    await Promise.all(page.map((message) => send(frameOf(message))));
+    const page = await reads.page({ id: membership.competitionId, after: cursor.after });
+    const readable = page.filter(
+      (message) => membership.organiser || message.authorId === userId || !isSafetyReport(message),
+    );
+    await Promise.all(readable.map((message) => send(frameOf(message))));
     cursor.after = page.at(-1)?.id ?? cursor.after;
     if (page.length === MESSAGES_IN_PAGE) await sendMessages(membership, cursor);
   }
@@ -60,8 +66,10 @@ export async function openSession(
 
     /** Sends what the client lacks. A revoked token or an ended membership gets nothing more. */
     async catchUp(): Promise<void> {
-      await auth.userOf(token);
-      const standings = await competitions.standingsOf(userId);
+      const { version } = await auth.claimsOf(token);
+      const own = await reads.standingsOf(userId);
+      if (own?.tokenVersion !== version) throw notSignedIn();
+      const { standings } = own;
       for (const competitionId of cursors.keys()) {
         if (standings.some(({ membership }) => membership.competitionId === competitionId))
           continue;
@@ -72,7 +80,7 @@ export async function openSession(
         const cursor = cursors.get(membership.competitionId) ?? { revision: 0, after: 0 };
         cursors.set(membership.competitionId, cursor);
         if (cursor.revision !== revision) {
-          const competition = await competitions.find(membership.competitionId);
+          const competition = await reads.competition(membership.competitionId);
           if (competition) await send({ event: "competition", competition });
           cursor.revision = revision;
         }

@@ -4,14 +4,13 @@ import { type TaskId, taskIdSchema } from "@packages/domain/task/task";
 
 import type { Feature, Services } from "../../services";
 import { ACCOUNTS_CHANNEL, TASKS_CHANNEL } from "./changes";
-import type { CompetitionRepository } from "./competitionRepository";
 import type { Judge } from "./judge";
 import type { PerformanceRepository } from "./performanceRepository";
 import type { Results } from "./results";
+import { succeedIfDeleted } from "./succession";
 import type { TaskRepository } from "./taskRepository";
 
 type Parts = {
-  competitions: CompetitionRepository;
   tasks: TaskRepository;
   performances: PerformanceRepository;
   judge: Judge;
@@ -21,7 +20,7 @@ type Parts = {
 /** Follows uploads, deleted accounts and changed tasks behind the requests that made them. */
 export function createUpkeep(
   { database, logger }: Services,
-  { competitions, tasks, performances, judge, results }: Parts,
+  { tasks, performances, judge, results }: Parts,
 ): Pick<Feature, "start" | "stop"> {
   const running = new Set<Promise<unknown>>();
   let stopListening: (() => Promise<void>)[] = [];
@@ -33,7 +32,7 @@ export function createUpkeep(
   }
 
   async function followAccount(userId: UserId): Promise<void> {
-    await competitions.afterDeletionOf(userId);
+    await succeedIfDeleted(database.db, userId);
     for (const { id } of await performances.recentTasksOf(userId)) await judgeTask(id, userId);
   }
 

@@ -1,7 +1,7 @@
 import type { UserId } from "@packages/domain/live/ids";
 import { i18n } from "@packages/i18n/i18n";
 import type { Push } from "@packages/platform/pushGate";
-import type { Message } from "@packages/types/messenger";
+import { isSafetyReport, type Message } from "@packages/types/messenger";
 import { buffers, eventChannel } from "redux-saga";
 import { call, put, select, takeEvery } from "typed-redux-saga";
 
@@ -23,8 +23,7 @@ function glanceAt(text: string): string {
 
 /** Race direction and safety reports are pushed; the pilots' talk is not. */
 export function* pushMessage(userId: UserId, message: Message) {
-  const isSafetyReport = message.kind === "location" && message.payload.safety !== undefined;
-  if (message.authorId === userId || !(message.byOrganiser || isSafetyReport)) return;
+  if (message.authorId === userId || !(message.byOrganiser || isSafetyReport(message))) return;
   const competition = yield* call(competitionRepository.find, userId, message.competitionId);
   if (!competition || message.id <= competition.historyEnd) return;
   const format = formatFor(yield* select(unitsPreference.select), i18n.language);
