@@ -19,8 +19,12 @@ test("a code is read from its link and however it is typed", () => {
 });
 
 test("any text is a well-formed code or is refused", () => {
+  const link = joinLink("https://example.org", "23456789");
+  const damaged = fc
+    .tuple(fc.nat(link.length), fc.nat(3), fc.string({ maxLength: 3 }))
+    .map(([at, cut, insert]) => link.slice(0, at) + insert + link.slice(at + cut));
   fc.assert(
-    fc.property(fc.string({ unit: "binary" }), (text) => {
+    fc.property(fc.oneof(fc.string({ unit: "binary" }), damaged), (text) => {
       expect(joinCodeSchema.safeParse(text).data ?? "REFUSED2").toMatch(/^[A-Z2-9]{8}$/);
     }),
   );

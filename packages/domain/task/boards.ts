@@ -19,6 +19,8 @@ const CUP_HEADINGS: Record<string, string> = {
 };
 const CUP_LAT = /^(\d{2})([0-5]\d(?:\.\d+)?)([NS])$/i;
 const CUP_LON = /^(\d{3})([0-5]\d(?:\.\d+)?)([EW])$/i;
+/** Excel saves semicolons where the comma is the decimal mark. */
+const AFTER_LATITUDE = /\.\d{1,9}[NS]"? *([,;\t])/i;
 
 function cupDegrees(text: string, pattern: RegExp, limit: number): number | null {
   const [, degrees, minutes, side = ""] = pattern.exec(text) ?? [];
@@ -33,7 +35,8 @@ function cupAltitude(text: string): number | null {
 
 function readCup(text: string): Board[] {
   const [waypoints = ""] = text.replace(/\r\n?/g, "\n").split(/^"?-+ ?Related Tasks/im);
-  const rows = Papa.parse<string[]>(waypoints, { delimiter: "," }).data.map((row) =>
+  const delimiter = AFTER_LATITUDE.exec(waypoints)?.[1] ?? ",";
+  const rows = Papa.parse<string[]>(waypoints, { delimiter }).data.map((row) =>
     row.map((cell) => cell.trim()),
   );
   const headings = (row: string[]) =>

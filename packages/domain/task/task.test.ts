@@ -105,6 +105,11 @@ describe("reading", () => {
     expect(refusal(() => readBoards(`${cup}7.5,46.5,B,0`))?.details).toEqual({ line: 4 });
   });
 
+  test("a CUP file saved with semicolons gives the same boards", () => {
+    const cup = "name,code,lat,lon\nHut,H7,4630.540N,00800.000E";
+    expect(readBoards(cup.replaceAll(",", ";"))).toEqual(readBoards(cup));
+  });
+
   test("links", () => {
     const url = "https://tools.xcontest.org/api/xctsk/load/bevo";
     const text = 'XCTSK:{"t":[]}';
