@@ -48,6 +48,7 @@ export function readHazardFile(kind: HazardKind, bytes: Uint8Array): HazardFile 
   if (text.includes("\0")) {
     throw new InputError("notText", "This is not UTF-8 text. Unpack it, or save it as UTF-8.");
   }
+  if (text.trim() === "") throw new InputError("empty", "The file is empty.");
   checkHazardText(kind === "zones" || kind === "notices" ? kind : placesFormat(text), text);
   return readText(kind, text);
 }

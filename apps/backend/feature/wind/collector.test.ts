@@ -100,7 +100,7 @@ describe("a feed in trouble", () => {
       meteoswissReplies("AAA;202701051210;-;-;-;-;-;-").meteoswissValues,
       /no usable/,
     ],
-    ["a reply past the cap", answer(200, bomb, { "Content-Encoding": "gzip" }), /over 20000000/],
+    ["a reply past the cap", answer(200, bomb, { "Content-Encoding": "gzip" }), /over 5000000/],
   ])("with %s keeps its reading and harms no other", async (_, meteoswissValues, message) => {
     const rig = await startRig("meteoswiss,arso", { ...NOON, ...slovene("12:00") });
     await rig.tick();

@@ -5,8 +5,9 @@ import { DAY_MS, HOUR_MS, SECOND_MS } from "@packages/domain/time/durations";
 import { FeedError } from "./feedError";
 
 const TIMEOUT_MS = 45 * SECOND_MS;
-/** Five times the largest known reply, counted after decompression. */
-export const MAX_REPLY_BYTES = 20_000_000;
+/** Each over five times the largest known reply of its kind, counted after decompression. */
+export const MAX_REPLY_BYTES = 5_000_000;
+export const MAX_HISTORY_BYTES = 20_000_000;
 
 type Settings = {
   /** Replaces the scheme and host of every request. */
@@ -21,6 +22,7 @@ type Reading<T> = {
   /** For a file whose encoding is documented; otherwise the reply's header decides. */
   charset?: string;
   headers?: Record<string, string>;
+  maxBytes?: number;
 };
 
 export type FeedClient = ReturnType<typeof createFeedClient>;
@@ -33,12 +35,12 @@ export function refusal(status: number, headers = new Headers()): FeedError {
   return new FeedError("The provider answered 429: too many requests.", { status, holdMs });
 }
 
-async function readCapped(response: Response): Promise<Buffer> {
+async function readCapped(response: Response, maxBytes = MAX_REPLY_BYTES): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   let bytes = 0;
   for await (const chunk of response.body ?? []) {
     bytes += chunk.length;
-    if (bytes > MAX_REPLY_BYTES) throw new FeedError(`The reply is over ${MAX_REPLY_BYTES} bytes.`);
+    if (bytes > maxBytes) throw new FeedError(`The reply is over ${maxBytes} bytes.`);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
@@ -56,7 +58,7 @@ function decode<T>(body: Buffer, headers: Headers, { parse, charset }: Reading<T
 }
 
 export function createFeedClient({ origin, stopped, now, timeoutMs = TIMEOUT_MS }: Settings) {
-  async function download(address: string, headers: Record<string, string> = {}) {
+  async function download(address: string, headers?: Record<string, string>, maxBytes?: number) {
     const { pathname, search } = new URL(address);
     const timeout = AbortSignal.timeout(timeoutMs);
     try {
@@ -66,7 +68,7 @@ export function createFeedClient({ origin, stopped, now, timeoutMs = TIMEOUT_MS 
         redirect: "manual",
         signal: AbortSignal.any([stopped, timeout]),
       });
-      return { response, body: await readCapped(response) };
+      return { response, body: await readCapped(response, maxBytes) };
     } catch (error) {
       if (error instanceof FeedError) throw error;
       throw new FeedError(
@@ -76,7 +78,7 @@ export function createFeedClient({ origin, stopped, now, timeoutMs = TIMEOUT_MS 
   }
 
   async function read<T>(address: string, reading: Reading<T>): Promise<T> {
-    const { response, body } = await download(address, reading.headers);
+    const { response, body } = await download(address, reading.headers, reading.maxBytes);
     if (!response.ok) throw refusal(response.status, response.headers);
     return decode(body, response.headers, reading);
   }
@@ -86,7 +88,7 @@ export function createFeedClient({ origin, stopped, now, timeoutMs = TIMEOUT_MS 
     let last: { address: string; validators: Record<string, string>; value: T } | undefined;
     return async (address) => {
       const known = last?.address === address ? last : undefined;
-      const { response, body } = await download(address, known?.validators);
+      const { response, body } = await download(address, known?.validators, reading.maxBytes);
       if (known && response.status === 304) return known.value;
       if (!response.ok) throw refusal(response.status, response.headers);
       const etag = response.headers.get("etag");

@@ -2,7 +2,7 @@ import { SECOND_MS } from "@packages/domain/time/durations";
 import { decodeJwt } from "jose";
 import * as z from "zod";
 
-import { refusal } from "../feedClient";
+import { MAX_HISTORY_BYTES, refusal } from "../feedClient";
 import { FeedError } from "../feedError";
 import type { Feed, FeedContext, Report } from "./feed";
 import { decimal, isoTime, measured, metresPerSecondAsKmh, rowsOf, TEN_MINUTES } from "./fields";
@@ -119,7 +119,10 @@ async function readRoute(context: FeedContext, route: string, row: z.ZodType<Rep
   if (![ORIGIN, config.WIND_FEED_ORIGIN].includes(new URL(address).origin)) {
     throw new FeedError("AEMET named a data address on another host.");
   }
-  return client.read(address, { parse: (text) => rowsOf(row, JSON.parse(text)) });
+  return client.read(address, {
+    maxBytes: MAX_HISTORY_BYTES,
+    parse: (text) => rowsOf(row, JSON.parse(text)),
+  });
 }
 
 export const aemetHourly: Feed = {

@@ -9,6 +9,9 @@ import { FeedError } from "../feedError";
 dayjs.extend(utc);
 dayjs.extend(customParseFormat);
 
+/** Five times the most known. Reading more would hold up the server's other work. */
+export const MAX_ROWS = 50_000;
+
 /** A number, or its decimal text. Unlike `Number`, it does not read an empty text as 0. */
 export const decimal = z.union([
   z.number(),
@@ -16,7 +19,15 @@ export const decimal = z.union([
 ]);
 
 /** Providers write a missing value as a dash, an empty element, null or no key. */
-export const measured = decimal.nullable().catch(null);
+export const measured = z
+  .unknown()
+  .optional()
+  .transform((value) => {
+    const given =
+      typeof value === "number" ||
+      (typeof value === "string" && z.regexes.number.test(value.trim()));
+    return given && Number.isFinite(Number(value)) ? Number(value) : null;
+  });
 
 export const metresPerSecondAsKmh = measured.transform((ms) =>
   ms === null ? null : toUnit(ms, "kmh"),
@@ -37,6 +48,7 @@ export function utcTime(text: string, format: string): number {
 /** The rows that fit. One bad row spoils no other, but a reply with no good row is garbled. */
 export function rowsOf<Row>(schema: z.ZodType<Row>, rows: unknown): Row[] {
   const given = z.array(z.unknown()).parse(rows);
+  if (given.length > MAX_ROWS) throw new FeedError(`The reply is over ${MAX_ROWS} rows.`);
   const good = given.flatMap((row) => {
     const parsed = schema.safeParse(row);
     return parsed.success ? [parsed.data] : [];

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { MAX_HISTORY_BYTES } from "../feedClient";
 import type { Feed } from "./feed";
 import { isoTime, measured, metresPerSecondAsKmh, rowsOf } from "./fields";
 import { atSites, siteRow } from "./sites";
@@ -36,7 +37,10 @@ export const slf: Feed = {
     const sites = client.daily(`${BASE_URL}/stations`, {
       parse: (text) => rowsOf(listedRow, JSON.parse(text)),
     });
-    const values = client.conditional({ parse: (text) => rowsOf(valueRow, JSON.parse(text)) });
+    const values = client.conditional({
+      maxBytes: MAX_HISTORY_BYTES,
+      parse: (text) => rowsOf(valueRow, JSON.parse(text)),
+    });
     return async () => atSites(await sites.get(), await values(`${BASE_URL}/measurements`));
   },
 };
