@@ -1,4 +1,5 @@
 import { METRIC_UNITS } from "@packages/domain/units/units";
+import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { DASHES, formatFor } from "./format";
@@ -30,6 +31,21 @@ test("the decimal mark is the language's, and either can be typed", () => {
     null,
     null,
   ]);
+});
+
+test("whatever is typed gives a finite number or none, and a shown number reads back", () => {
+  const typed = fc.string({ unit: fc.constantFrom(..."019.,-−+e x"), maxLength: 8 });
+  fc.assert(
+    fc.property(typed, (text) => Number.isFinite(metric.parse(text) ?? 0)),
+    { examples: [["9".repeat(400)]] },
+  );
+  const german = formatFor(METRIC_UNITS, "de");
+  fc.assert(
+    fc.property(
+      fc.integer(),
+      (tenths) => german.parse(german.number(tenths / 10, 1, true)) === tenths / 10,
+    ),
+  );
 });
 
 test("durations and ages round down", () => {

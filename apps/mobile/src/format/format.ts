@@ -68,7 +68,7 @@ function createFormat(units: Units, language: string) {
     /** What the pilot typed, with either decimal mark, in the stored unit. Null if it is no number. */
     parse(typed: string, unit?: Unit): number | null {
       const plain = typed.trim().replace(",", ".").replace("−", "-");
-      if (!/^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain)) return null;
+      if (!/^[+-]?(\d{1,15}(\.\d*)?|\.\d+)$/.test(plain)) return null;
       return unit ? fromUnit(Number(plain), unit) : Number(plain);
     },
 

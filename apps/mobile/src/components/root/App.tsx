@@ -1,5 +1,6 @@
 import { i18n } from "@packages/i18n/i18n";
 import { I18nextProvider } from "react-i18next";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
@@ -23,16 +24,18 @@ export function App() {
           <SafeAreaProvider>
             <ThemeRoot>
               <AlertCards>
-                <Contained>
-                  <RootNavigator
-                    key={startup}
-                    storageFault={startup === "ready" ? null : startup}
-                  />
-                </Contained>
+                <View className="flex-1">
+                  <Contained>
+                    <RootNavigator
+                      key={startup}
+                      storageFault={startup === "ready" ? null : startup}
+                    />
+                  </Contained>
+                  <ContainedOverlay>
+                    <NoticeBar />
+                  </ContainedOverlay>
+                </View>
               </AlertCards>
-              <ContainedOverlay>
-                <NoticeBar />
-              </ContainedOverlay>
             </ThemeRoot>
           </SafeAreaProvider>
         </I18nextProvider>

@@ -10,12 +10,12 @@ import { Text } from "../common/Text";
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_OFFER_MS = 8000;
-/** Clears the tab bar and a page's buttons. In flight it clears the tiles instead. */
-const LIFT = { onGround: 76, inFlight: 2 };
+/** Clears the tab bar and a page's buttons. In flight it lies on the status bar, which has no control. */
+const LIFT = 76;
 
 export function NoticeBar() {
   const dispatch = useDispatch();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const notice = useAppSelector((state) => state.alerts.notice);
   const inFlight = useAppSelector((state) => state.recording.flight !== null);
 
@@ -34,7 +34,7 @@ export function NoticeBar() {
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 items-center px-4"
-      style={{ bottom: bottom + (inFlight && !offer ? LIFT.inFlight : LIFT.onGround) }}
+      style={inFlight && !offer ? { top } : { bottom: bottom + LIFT }}
     >
       <View
         role="status"
