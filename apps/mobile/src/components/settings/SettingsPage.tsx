@@ -62,13 +62,13 @@ const IN_FLIGHT = [
 ] as const;
 
 function Link({ to, detail }: { to: keyof typeof LINKS; detail?: string }) {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "airspace"]);
   const navigation = useNavigation();
   const { route, icon } = LINKS[to];
   return (
     <Row
       icon={icon}
-      title={t(to)}
+      title={t(to === "airspace" ? "airspace:title" : to)}
       detail={detail}
       testID={settingsIds.row(to)}
       onPress={() => navigation.navigate(route)}
