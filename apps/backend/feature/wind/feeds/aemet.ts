@@ -4,8 +4,8 @@ import * as z from "zod";
 
 import { MAX_HISTORY_BYTES, refusal } from "../feedClient";
 import { FeedError } from "../feedError";
-import type { Feed, FeedContext, Report } from "./feed";
-import { decimal, isoTime, measured, metresPerSecondAsKmh, rowsOf, TEN_MINUTES } from "./fields";
+import { type Feed, type FeedContext, type Report, TEN_MINUTES } from "./feed";
+import { decimal, isoTime, measured, metresPerSecondAsKmh, rowsOf } from "./fields";
 
 const ORIGIN = "https://opendata.aemet.es";
 const BASE_URL = `${ORIGIN}/opendata/api/observacion/convencional`;

@@ -17,6 +17,8 @@ export type Report = Site & {
   tower?: boolean;
 };
 
+export const TEN_MINUTES = { intervalMin: 10, gustWindowMin: 10 };
+
 export type FeedContext = { client: FeedClient; config: Config; now: () => number };
 
 export type Feed = {

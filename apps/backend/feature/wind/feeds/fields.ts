@@ -56,5 +56,3 @@ export function rowsOf<Row>(schema: z.ZodType<Row>, rows: unknown): Row[] {
   if (good.length === 0) throw new FeedError("The reply holds no readable station.");
   return good;
 }
-
-export const TEN_MINUTES = { intervalMin: 10, gustWindowMin: 10 };

@@ -1,15 +1,8 @@
 import * as z from "zod";
 
 import { FeedError } from "../feedError";
-import type { Feed } from "./feed";
-import {
-  isoTime,
-  measured,
-  metresPerSecondAsKmh,
-  rowsOf,
-  stationCode,
-  TEN_MINUTES,
-} from "./fields";
+import { type Feed, TEN_MINUTES } from "./feed";
+import { isoTime, measured, metresPerSecondAsKmh, rowsOf, stationCode } from "./fields";
 import { atSites, siteRow } from "./sites";
 
 const BASE_URL = "https://dataset.api.hub.geosphere.at/v1/station/current/tawes-v1-10min";

@@ -1,14 +1,7 @@
 import * as z from "zod";
 
-import type { Feed } from "./feed";
-import {
-  isoTime,
-  measured,
-  metresPerSecondAsKmh,
-  rowsOf,
-  stationCode,
-  TEN_MINUTES,
-} from "./fields";
+import { type Feed, TEN_MINUTES } from "./feed";
+import { isoTime, measured, metresPerSecondAsKmh, rowsOf, stationCode } from "./fields";
 import { atSites, siteRow } from "./sites";
 
 const BASE_URL = "https://servizos.meteogalicia.gal/mgrss/observacion";

@@ -1,8 +1,8 @@
 import Papa from "papaparse";
 import * as z from "zod";
 
-import type { Feed } from "./feed";
-import { measured, rowsOf, TEN_MINUTES, utcTime } from "./fields";
+import { type Feed, TEN_MINUTES } from "./feed";
+import { measured, rowsOf, utcTime } from "./fields";
 import { atSites, siteRow } from "./sites";
 
 const VALUES_URL = "https://data.geo.admin.ch/ch.meteoschweiz.messwerte-aktuell/VQHA80.csv";

@@ -18,6 +18,7 @@ export function TileCredit({ text, children }: { text: string; children: ReactNo
       beside ? { width: width - COLUMN_WIDTH, height } : { width, height: height - LINE_HEIGHT },
     [beside, width, height],
   );
+  if (!text) return children;
   return (
     <View className={cn(beside && "flex-row items-center")}>
       <View style={body}>

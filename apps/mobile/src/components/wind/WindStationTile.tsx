@@ -41,9 +41,9 @@ function EmptyTile({ message }: { message?: string }) {
   );
 }
 
-type Shown = { station: WindStation; position: LatLon | null; now: number };
+type Shown = { station: WindStation; position: LatLon | null; now: number; credit: string };
 
-function StationTile({ station, position, now }: Shown) {
+function StationTile({ station, position, now, credit }: Shown) {
   const { t } = useTranslation("wind");
   const format = useFormat();
   const { unit } = useTile();
@@ -58,7 +58,7 @@ function StationTile({ station, position, now }: Shown) {
       footer={joined(words.direction, words.age, away)}
       tone={warns && !words.stale && peakKmh(station) > limitKmh ? "warning" : "plain"}
     >
-      <TileCredit text={briefCredits([station])}>
+      <TileCredit text={credit}>
         <TileValue
           value={words.figures}
           unit={words.mean.unit}
@@ -73,14 +73,26 @@ function StationTile({ station, position, now }: Shown) {
 function LiveTile() {
   const { t } = useTranslation("wind");
   const { wind, position, station } = useTileStation();
-  if (station) return <StationTile station={station} position={position} now={wind.now} />;
+  if (station)
+    return (
+      <StationTile
+        station={station}
+        position={position}
+        now={wind.now}
+        credit={briefCredits([station])}
+      />
+    );
   const fault = wind.answer?.fault;
   return <EmptyTile message={wind.answer && t(fault ? `fault.${fault}` : "noStations")} />;
 }
 
 function ExampleTile({ station }: { station: WindStation }) {
   const fix = useInstrument(({ tracker }) => tracker.fix);
-  return fix ? <StationTile station={station} position={fix} now={fix.t} /> : <EmptyTile />;
+  return fix ? (
+    <StationTile station={station} position={fix} now={fix.t} credit="" />
+  ) : (
+    <EmptyTile />
+  );
 }
 
 /** Today's wind says nothing about a replayed flight. */
