@@ -2,7 +2,7 @@ import { writeIgc } from "@packages/domain/igc/writeIgc";
 import { scriptedTrack } from "@packages/domain/testing/scriptedTrack";
 import { i18n } from "@packages/i18n/i18n";
 import { NavigationContainer, NavigationRouteContext } from "@react-navigation/native";
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Portal } from "react-native-paper";
@@ -12,6 +12,7 @@ import { files } from "@/platform/files";
 import { logbookRepository } from "@/repositories/logbookRepository";
 import { importFiles } from "@/store/logbook/importFiles";
 import { startStore, store } from "@/store/store";
+import { layOut } from "@/testing/layOut";
 import { ReplayPage } from "./ReplayPage";
 
 jest.mock("expo-location", () => ({
@@ -22,17 +23,6 @@ jest.mock("expo-location", () => ({
 const PATIENT = { timeout: 30_000 };
 const GLIDE = { sec: 120, kmh: 36, climbMs: -1 };
 const THERMAL = { sec: 120, kmh: 36, climbMs: 2, turnDegS: 18 };
-
-/** Nothing lays views out here, and each part draws only once it knows its size. */
-function layOut() {
-  const nativeEvent = { layout: { x: 0, y: 0, width: 360, height: 640 } };
-  const measured = screen.UNSAFE_root.findAll(
-    ({ type, props }) => type === "View" && props.onLayout,
-  );
-  return act(async () => {
-    for (const view of measured) view.props.onLayout({ nativeEvent, persist() {} });
-  });
-}
 
 test("a flight replays on the map, in 3D and in the cockpit, and is shared", async () => {
   await startStore();

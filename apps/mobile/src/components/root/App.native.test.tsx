@@ -9,6 +9,7 @@ import { AppState, Linking } from "react-native";
 import { flightRepository } from "@/repositories/flightRepository";
 import { listenForFixes } from "@/store/recording/phoneRecorder";
 import { startStore, store } from "@/store/store";
+import { layOut } from "@/testing/layOut";
 import { App } from "./App";
 
 jest.mock("expo-font", () => ({
@@ -73,17 +74,6 @@ function deliver(fixes) {
 async function press(testId) {
   const element = await screen.findByTestId(testId, {}, PATIENT);
   await act(async () => fireEvent.press(element));
-}
-
-/** Nothing lays views out here, and the cockpit draws only once it knows its size. */
-async function layOut() {
-  const nativeEvent = { layout: { x: 0, y: 0, width: 360, height: 640 } };
-  const measured = screen.UNSAFE_root.findAll(
-    ({ type, props }) => type === "View" && props.onLayout,
-  );
-  await act(async () => {
-    for (const view of measured) view.props.onLayout({ nativeEvent, persist() {} });
-  });
 }
 
 test("the whole app starts, blocks Fly without location, and records with the screen off", async () => {
