@@ -8,6 +8,7 @@ import {
   userSchema,
 } from "@packages/types/account";
 import { type Context, Hono } from "hono";
+import { HTTPException } from "hono/http-exception";
 
 import { type Guards, UNCACHED } from "../../middleware/guards";
 import type { RateRule } from "../../middleware/rateLimit";
@@ -37,9 +38,16 @@ export function createAccountRoute({ auth, limiter, account, users }: Parts): Ho
       [GUESSES_FOR_EMAIL, email],
     ];
     for (const [rule, subject] of limits) await limiter.spend(rule, subject, c);
-    const result = await attempt();
-    for (const [rule, subject] of limits) await limiter.refund(rule, subject);
-    return result;
+    let wrong = false;
+    try {
+      return await attempt();
+    } catch (error) {
+      // A busy server has checked nothing, and the app repeats such a call.
+      wrong = error instanceof HTTPException && error.status < 500;
+      throw error;
+    } finally {
+      if (!wrong) for (const [rule, subject] of limits) await limiter.refund(rule, subject);
+    }
   }
 
   return new Hono()

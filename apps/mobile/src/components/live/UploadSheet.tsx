@@ -31,9 +31,11 @@ export function UploadSheet({ flightId, onClose, onResume }: Props) {
         onPress={skip}
         testID={ids.skip}
       />
-      {uploadable && (
+      {/* Also while loading, so that Skip does not move from under a finger. */}
+      {!practice && (
         <Button
           large
+          disabled={!loaded}
           className="shrink grow"
           label={t(canShare ? "upload.now" : "upload.afterSignIn")}
           busy={form.isSubmitting}

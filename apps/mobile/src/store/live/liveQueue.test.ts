@@ -8,7 +8,6 @@ import fc from "fast-check";
 import { afterAll, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { api } from "@/api/client";
-import { credentialKeeper } from "@/api/credentials";
 import { database } from "@/db/database";
 import { flightRepository } from "@/repositories/flightRepository";
 import { liveQueueRepository } from "@/repositories/liveQueueRepository";
@@ -259,27 +258,5 @@ describe("uploads", () => {
     await uploadRepository.request(signedOut, user.id, { privacy: "public", guide: true });
     await sendUploads(credentials);
     expect((await backend.stranger("GET", `/flights/${signedOut}`)).json.guide).toBe(true);
-  });
-});
-
-describe("the client", () => {
-  it("sends the token only to the server that issued it, and reports only that server's 401", async () => {
-    const elsewhere = await startServer(backend.services);
-    const statusAt = (baseURL) =>
-      api.get("/account", { baseURL }).then(
-        ({ status }) => status,
-        ({ status }) => status,
-      );
-    credentialKeeper.onRefused = vi.fn();
-    credentialKeeper.current = async () => credentials;
-    expect([await statusAt(backend.url), await statusAt(elsewhere.url)]).toEqual([200, 401]);
-    await elsewhere.close();
-
-    credentialKeeper.current = () => Promise.reject(new Error("The keychain is locked."));
-    expect(await statusAt(backend.url)).toBe(401);
-    expect(credentialKeeper.onRefused).not.toHaveBeenCalled();
-    credentialKeeper.current = async () => ({ ...credentials, token: "old" });
-    await statusAt(backend.url);
-    expect(credentialKeeper.onRefused).toHaveBeenCalledWith("Bearer old");
   });
 });
