@@ -134,7 +134,7 @@ test("a pilot reads tasks and results offline, and arranges a retrieve", async (
   ]);
 });
 
-test("an organiser publishes a route from the guide as a task, reopens it and adds an organiser", async ({
+test("an organiser publishes a route from the guide as a task, corrects and reopens it, and adds an organiser", async ({
   page,
   baseURL,
 }) => {
@@ -154,7 +154,12 @@ test("an organiser publishes a route from the guide as a task, reopens it and ad
   await expect(page.getByRole("heading", { name: "Ridge run" })).toBeVisible();
   await press(page, "page.back", "page.back", "tasks.lists.competition", "competition.row");
   await press(page, "competition.publish", "competition.pickTask");
-  await expect(shown(page, "competition.task")).toContainText("Ridge run");
+  await press(page, "competition.task", "task.edit");
+  await shown(page, "form.name").fill("Long ridge");
+  await press(page, "task.save");
+  await expect(shown(page, "task.edit")).toBeVisible();
+  await press(page, "page.back", "competition.publish", "competition.pickTask");
+  await expect(shown(page, "competition.task")).toHaveText([/Long ridge/]);
 
   await press(page, "competition.members");
   await page.getByRole("button", { name: "Pilot B" }).click();
@@ -168,7 +173,7 @@ test("an organiser publishes a route from the guide as a task, reopens it and ad
   await shown(page, "messenger.deadline").fill("18:30");
   await press(page, "messenger.post");
   await expect(shown(page, "messenger.message")).toContainText(
-    /Organiser.*Ridge run is reopened until .* 18:30/,
+    /Organiser.*Long ridge is reopened until .* 18:30/,
   );
   const { json } = await other.call("GET", path);
   expect(json.organiserIds).toContain(other.user.id);

@@ -31,6 +31,7 @@ import {
   recordingReducer,
   sampleTracked,
 } from "../recording/recordingSlice";
+import { activeTaskPreference } from "../tasks/taskPreferences";
 import { competitionsReducers, competitionsSagas } from ".";
 import { storeDraft } from "./drafts";
 import { connectionChanged, draftStored } from "./messengerSlice";
@@ -215,6 +216,19 @@ describe("the messenger, with timers frozen", () => {
     await record(2);
     expect(server.posts.map(({ payload }) => payload.safety)).toEqual(["checkedIn"]);
     expect(store.getState().recording.tracker.course.progress.late).toBe(false);
+  });
+
+  it("chooses the task again in flight when its course is corrected, but not its deadline", async () => {
+    await saveTask(task);
+    track({ kind: "task", t: NOON, task });
+    const chosen = [];
+    for (const change of [{ deadline: isoTime(NOON + 90 * MINUTE_MS) }, { goal: "line" }]) {
+      const revised = { ...competition, revision: 2, tasks: [{ ...task, ...change }] };
+      server.socket.catchUp({ event: "competition", competition: revised });
+      await record(2);
+      chosen.push(activeTaskPreference.select(store.getState()));
+    }
+    expect(chosen).toEqual([null, task.id]);
   });
 
   it("enters a pilot whose recording got no fix, once connected, but not a check of the phone", async () => {
