@@ -4,7 +4,7 @@ import { expect, it } from "vitest";
 import { InputError } from "../errors/inputError";
 import { anyLayout } from "../testing/layouts";
 import { shippedLayout } from "./builtIns";
-import { readLayout, writeLayout } from "./layoutFile";
+import { checkLayoutSize, readLayout, writeLayout } from "./layoutFile";
 
 const tile = { type: "vario", x: 0, y: 0, w: 2, h: 2 };
 const fileOf = (tiles, version = 1) =>
@@ -34,15 +34,9 @@ it.each([
   ["notJson", fileOf([tile]).slice(0, -9), {}],
   ["notLayout", '{"pages":[]}', {}],
   ["notJson", "[".repeat(200_000), {}],
-  ["tooLarge", " ".repeat(1_000_001), {}],
   ["newer", fileOf([], 2), {}],
   ["invalid", '{"format":"glider-layout","version":1,"pages":[]}', { field: "pages" }],
   ["invalid", fileOf([{ ...tile, w: 1.5 }]), { field: "pages[0].tiles[0].w" }],
-  [
-    "invalid",
-    fileOf([{ ...tile, options: { ...Array(17).fill(true) } }]),
-    { field: "pages[0].tiles[0].options" },
-  ],
   ["offGrid", fileOf([{ ...tile, x: 3 }]), { page: 1, tile: "vario" }],
   ["offGrid", fileOf([{ ...tile, h: 0 }]), { page: 1, tile: "vario" }],
   ["overlap", fileOf([tile, { ...tile, type: "wind", y: 1 }]), { page: 1, tile: "wind" }],
@@ -76,4 +70,10 @@ it("either reads a mangled file as a valid layout or refuses it", () => {
     }),
     { numRuns: 500 },
   );
+});
+
+it("a file over 1 MB is refused, but a stored layout that large opens", () => {
+  const text = fileOf([tile]).padEnd(1_000_001);
+  expect(() => checkLayoutSize(text.length)).toThrow(expect.objectContaining({ code: "tooLarge" }));
+  expect(readLayout(text).pages).toHaveLength(1);
 });

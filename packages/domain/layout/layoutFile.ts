@@ -19,18 +19,7 @@ export const LAYOUT_FAULTS = [
   "overlap",
 ] as const;
 
-/** Keeps the fullest layout within the size that can be read back, once edited or exported. */
-export const MAX_OPTIONS = { count: 16, characters: 700 };
-
 const word = z.string().min(1).max(100);
-
-const optionsSchema = z
-  .record(word, z.union([z.string().max(500), z.number(), z.boolean()]))
-  .refine(
-    (options) =>
-      Object.keys(options).length <= MAX_OPTIONS.count &&
-      JSON.stringify(options).length <= MAX_OPTIONS.characters,
-  );
 
 const tileSchema = z.object({
   type: word,
@@ -39,7 +28,7 @@ const tileSchema = z.object({
   w: z.int(),
   h: z.int(),
   unit: word.optional(),
-  options: optionsSchema.optional(),
+  options: z.record(word, z.union([z.string().max(500), z.number(), z.boolean()])).optional(),
 });
 
 const pageSchema = z.object({
@@ -79,13 +68,13 @@ function jsonOf(text: string): unknown {
   }
 }
 
+/** For a file alone: a stored layout may have been edited past the limit, and must still open. */
 export function checkLayoutSize(sizeBytes: number): void {
   if (sizeBytes > MAX_LAYOUT_BYTES) throw fault("tooLarge", "A layout file is at most 1 MB.");
 }
 
 /** Reads an exported file or a stored layout, which are the same text. Throws `InputError`. */
 export function readLayout(text: string): Layout {
-  checkLayoutSize(text.length);
   const json = jsonOf(text);
   const head = headSchema.safeParse(json);
   if (!head.success) throw fault("notLayout", "This is not a Glider layout file.");
