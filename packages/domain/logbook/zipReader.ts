@@ -1,4 +1,5 @@
-import { Inflate, strFromU8, ZipPassThrough } from "fflate";
+import CRC32 from "crc-32";
+import { Inflate, strFromU8 } from "fflate";
 
 import { InputError } from "../errors/inputError";
 
@@ -102,20 +103,13 @@ function inflate(packed: Uint8Array, declaredBytes: number): Uint8Array {
   return bytes;
 }
 
-function crcOf(bytes: Uint8Array): number {
-  const summer = new ZipPassThrough("");
-  summer.ondata = () => {};
-  summer.push(bytes, true);
-  return summer.crc;
-}
-
 async function readEntry(source: ByteSource, row: DirectoryRow, maxBytes: number) {
   if (Math.max(row.bytes, row.packedBytes) > maxBytes) throw archiveTooLarge();
   const header = viewOf(await readExactly(source, row.offset, ENTRY_HEADER_BYTES));
   const skipped = ENTRY_HEADER_BYTES + header.getUint16(26, true) + header.getUint16(28, true);
   const packed = await readExactly(source, row.offset + skipped, row.packedBytes);
   const bytes = row.method === STORED ? packed : inflate(packed, row.bytes);
-  if (crcOf(bytes) !== row.crc) throw damagedArchive();
+  if (CRC32.buf(bytes) !== row.crc) throw damagedArchive();
   return bytes;
 }
 
