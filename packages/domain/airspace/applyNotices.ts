@@ -8,6 +8,10 @@ import { ALWAYS, type Ring, type Zone, zoneId } from "./zone";
 const LIMIT_SLACK_M = 35;
 /** An enclosing circle larger than this says nothing about where the area is. */
 const MAX_ROUGH_RADIUS_M = 50 * NAUTICAL_MILE_M;
+/** Zones times their notices' windows. Beyond it a notice is drawn as an area of its own. */
+const MAX_ADDED_WINDOWS = 10_000_000;
+/** Naming a zone takes as much memory as this many windows. */
+const WINDOWS_PER_MATCH = 19;
 
 /** Restrictions, navigation warnings and activated control areas; never a deactivation. */
 export function restricts({ code }: Notice): boolean {
@@ -51,7 +55,8 @@ function reachesBeyond(notice: Notice, zone: Zone): boolean {
   );
 }
 
-function byDesignator(zones: readonly Zone[]): Map<string, Zone[]> {
+/** Gives the zones that each notice names. */
+function createMatcher(zones: readonly Zone[]): (notice: Notice) => Set<Zone> {
   const named = new Map<string, Zone[]>();
   for (const zone of zones) {
     const codes = designatorsIn(zone.name).flatMap(({ exact, loose }) => [exact, loose]);
@@ -59,7 +64,19 @@ function byDesignator(zones: readonly Zone[]): Map<string, Zone[]> {
       if (!named.get(code)?.push(zone)) named.set(code, [zone]);
     }
   }
-  return named;
+  let windowsLeft = MAX_ADDED_WINDOWS;
+  return ({ text, windows }) => {
+    const codes = designatorsIn(text);
+    const groups = [
+      ...new Set(codes.map(({ exact, loose }) => named.get(exact) ?? named.get(loose))),
+    ];
+    const added =
+      groups.reduce((sum, group) => sum + (group?.length ?? 0), 0) *
+      (WINDOWS_PER_MATCH + windows.length);
+    if (added > windowsLeft) return new Set();
+    windowsLeft -= added;
+    return new Set(groups.flatMap((group) => group ?? []));
+  };
 }
 
 /** A zone that is given twice is active whenever either says so. */
@@ -83,28 +100,26 @@ export function applyNotices(published: readonly Zone[], notices: readonly Notic
 
   published.forEach(add);
   const current = inForce(notices);
-  const named = byDesignator(current.length > 0 ? published : []);
+  const zonesNamedBy = createMatcher(current.length > 0 ? published : []);
 
   for (const notice of current) {
-    const matches = designatorsIn(notice.text).flatMap(
-      ({ exact, loose }) => named.get(exact) ?? named.get(loose) ?? [],
-    );
+    const matches = zonesNamedBy(notice);
     const remarks = [remarkOf(notice)];
     if (!restricts(notice)) {
       // A deactivation changes no time, but the pilot can read it at its zone.
-      for (const zone of new Set(matches)) add({ ...zone, windows: [], remarks });
+      for (const zone of matches) add({ ...zone, windows: [], remarks });
       continue;
     }
-    for (const zone of new Set(matches)) {
+    for (const zone of matches) {
       add({ ...zone, windows: notice.windows, remarks });
       if (reachesBeyond(notice, zone)) add(zoneOf(notice, zone.polygon, `${zone.name} NOTAM`));
     }
     // A temporary area may name a published one only as a landmark.
-    if (matches.length > 0 && /^(R[RDP]|A)/.test(notice.code)) continue;
+    if (matches.size > 0 && /^(R[RDP]|A)/.test(notice.code)) continue;
 
     const outlines = outlinesIn(notice.text);
     for (const outline of outlines) add(zoneOf(notice, outline));
-    if (outlines.length > 0 || matches.length > 0) continue;
+    if (outlines.length > 0 || matches.size > 0) continue;
     const rough = { ...zoneOf(notice, circle(notice.centre, notice.radiusM)), roughOutline: true };
     add(notice.radiusM > MAX_ROUGH_RADIUS_M ? { ...rough, type: "FIS" } : rough);
   }
