@@ -44,10 +44,7 @@ jest.mock("../live/account", () => ({
 const PILOT = selectAccount().user.id;
 const task = makeTask({ type: "hikefly", anyDay: false, deadline: isoTime(NOON + 25 * MINUTE_MS) });
 
-let competition;
-let server;
-let store;
-let running;
+let competition, server, store, running;
 
 /** A socket to `server`. While that is out of reach, an open socket just falls silent. */
 class StandInSocket {
@@ -208,13 +205,16 @@ describe("the messenger, with timers frozen", () => {
     expect(await taskRepository.find(task.id)).toEqual(reopened);
   });
 
-  it("treats a copy from a QR code as the published task", async () => {
-    const deadline = isoTime(NOON + MINUTE_MS);
-    track({ kind: "task", t: NOON, task: { ...task, id: randomUUID(), anyDay: true, deadline } });
+  it.each([
+    ["recorded", ["checkedIn"]],
+    ["practice", []],
+  ])("follows a copy of the task in a %s flight, and reports %j", async (origin, reports) => {
+    const copy = { ...task, id: randomUUID(), anyDay: true, deadline: isoTime(NOON + MINUTE_MS) };
+    track({ kind: "task", t: NOON, task: copy }, origin);
     await record(90);
     store.dispatch(inputGiven({ kind: "checkIn" }));
     await record(2);
-    expect(server.posts.map(({ payload }) => payload.safety)).toEqual(["checkedIn"]);
+    expect(server.posts.map(({ payload }) => payload.safety)).toEqual(reports);
     expect(store.getState().recording.tracker.course.progress.late).toBe(false);
   });
 
@@ -248,14 +248,6 @@ describe("the messenger, with timers frozen", () => {
       await settle();
     }
     expect(entered.mock.calls).toEqual([[competition.id, task.id, PILOT]]);
-  });
-
-  it("reports nothing from a practice flight", async () => {
-    track({ kind: "task", t: NOON, task }, "practice");
-    await record(2);
-    store.dispatch(inputGiven({ kind: "checkIn" }));
-    await record(2);
-    expect(server.posts).toEqual([]);
   });
 
   it("sounds for an organiser when a pilot stops moving, and only notifies of a check-in", async () => {
