@@ -1,9 +1,10 @@
 import { runSaga, stdChannel } from "redux-saga";
 import { expect, it, onTestFinished, vi } from "vitest";
 
+import { chanceToSend } from "./liveSlice";
 import { runOn } from "./runOn";
 
-it("repeats a failed job at a tick only after its wait, with timers stopped", () => {
+it("repeats a failed job at a tick only after its wait, and soon once the network is back", async () => {
   vi.useFakeTimers();
   const channel = stdChannel();
   const attempt = vi.fn(() => {
@@ -13,7 +14,7 @@ it("repeats a failed job at a tick only after its wait, with timers stopped", ()
   const job = function* () {
     yield attempt();
   };
-  const task = runSaga({ channel }, runOn, [is("online")], job, is("tick"));
+  const task = runSaga({ channel }, runOn, [chanceToSend.match], job, is("tick"));
   onTestFinished(() => {
     task.cancel();
     vi.useRealTimers();
@@ -25,6 +26,8 @@ it("repeats a failed job at a tick only after its wait, with timers stopped", ()
   }
   // At once, and after 2, 4, 8 and 16 s.
   expect(attempt).toHaveBeenCalledTimes(5);
-  channel.put({ type: "online" });
+  channel.put(chanceToSend());
   expect(attempt).toHaveBeenCalledTimes(6);
+  await vi.advanceTimersByTimeAsync(2000);
+  expect(attempt).toHaveBeenCalledTimes(7);
 });

@@ -3,6 +3,8 @@ import type { Action } from "@reduxjs/toolkit";
 import { buffers } from "redux-saga";
 import { actionChannel, call, delay, race, take } from "typed-redux-saga";
 
+import { chanceToSend } from "./liveSlice";
+
 type Trigger = (action: Action) => boolean;
 
 const LONGEST_WAIT_MS = 5 * MINUTE_MS;
@@ -18,12 +20,18 @@ export function* runOn(
   tick: Trigger = () => false,
 ) {
   const triggered = yield* actionChannel([...triggers, tick], buffers.sliding(1));
+  let failures = 0;
 
   function* nextTrigger(ticksCountFromT: number) {
-    for (;;) if (!tick(yield* take(triggered)) || Date.now() >= ticksCountFromT) return;
+    for (;;) {
+      const action = yield* take(triggered);
+      // A network is announced a moment before it carries calls, so the next waits are short again.
+      if (chanceToSend.match(action)) failures = 0;
+      if (!tick(action) || Date.now() >= ticksCountFromT) return;
+    }
   }
 
-  for (let failures = 0; ; ) {
+  for (;;) {
     let waitMs = 0;
     try {
       waitMs = (yield* job()) ?? 0;
