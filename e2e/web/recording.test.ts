@@ -79,10 +79,10 @@ test("location withdrawn in flight raises an alert and keeps the flight", async 
   page,
   context,
 }) => {
-  await context.setGeolocation({ latitude: 46.5, longitude: 7.9 });
+  await context.setGeolocation({ latitude: 46.5, longitude: 7.9, accuracy: 17 });
   await openApp(page);
   await press(page, "fly.flight");
-  await page.waitForLoadState("networkidle");
+  await page.getByText("17 m").waitFor();
   await context.clearPermissions();
   await context.grantPermissions([]);
   await expect(page.getByTestId("alert.card")).toContainText("No position");
