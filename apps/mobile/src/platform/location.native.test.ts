@@ -5,16 +5,6 @@ import { AppState, Platform } from "react-native";
 import { createSensors } from "@/store/recording/sensors";
 import { location } from "./location";
 
-jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
-jest.mock("expo-location", () => ({
-  ...jest.requireActual("expo-location"),
-  startLocationUpdatesAsync: jest.fn(),
-  stopLocationUpdatesAsync: jest.fn(),
-  hasStartedLocationUpdatesAsync: jest.fn(async () => true),
-  hasServicesEnabledAsync: jest.fn(async () => true),
-  getForegroundPermissionsAsync: jest.fn(),
-}));
-
 const ios = Platform.OS === "ios";
 const T = Date.UTC(2026, 6, 14, 10);
 const GOOD = {

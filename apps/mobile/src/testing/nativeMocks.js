@@ -52,3 +52,13 @@ jest.mock("react-native-ble-plx", () => {
 jest.mock("expo-widgets", () => ({
   createLiveActivity: () => ({ start: jest.fn(), getInstances: () => [] }),
 }));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-location", () => ({
+  ...jest.requireActual("expo-location"),
+  startLocationUpdatesAsync: jest.fn(),
+  stopLocationUpdatesAsync: jest.fn(),
+  hasStartedLocationUpdatesAsync: jest.fn(async () => true),
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  getForegroundPermissionsAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(async () => ({ remove() {} })),
+}));

@@ -20,16 +20,6 @@ jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
-jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
-jest.mock("expo-location", () => ({
-  ...jest.requireActual("expo-location"),
-  startLocationUpdatesAsync: jest.fn(),
-  stopLocationUpdatesAsync: jest.fn(),
-  hasStartedLocationUpdatesAsync: jest.fn(async () => true),
-  hasServicesEnabledAsync: jest.fn(async () => true),
-  getForegroundPermissionsAsync: jest.fn(),
-  watchHeadingAsync: jest.fn(async () => ({ remove() {} })),
-}));
 
 /** React Native's own handler, which closes the app if told that an error is fatal. */
 jest.mock("@/platform/system", () => {
