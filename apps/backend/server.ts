@@ -1,13 +1,15 @@
 import { once } from "node:events";
 import { Server } from "node:http";
 
-import { serve } from "@hono/node-server";
+import { createAdaptorServer } from "@hono/node-server";
 import { WebSocketServer } from "ws";
 
 import { createApp } from "./app";
 import type { Services } from "./services";
 
 const MAX_SOCKET_MESSAGE_BYTES = 16 * 1024;
+/** After a restart every pilot connects within 5 s, which overflows Node's 511. */
+const WAITING_CONNECTIONS = 4096;
 
 export type RunningServer = { url: string; close: () => Promise<void> };
 
@@ -15,14 +17,14 @@ export async function startServer(services: Services, webRoot?: string): Promise
   const { HOST, PORT } = services.config;
   const app = await createApp(services, webRoot);
   const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_SOCKET_MESSAGE_BYTES });
-  const server = serve({
+  const server = createAdaptorServer({
     fetch: app.routes.fetch,
     hostname: HOST,
-    port: PORT,
     // Node's 5 s would close a live pilot's connection just as the next points come.
     serverOptions: { keepAliveTimeout: 65_000 },
     websocket: { server: sockets },
   });
+  server.listen({ host: HOST, port: PORT, backlog: WAITING_CONNECTIONS });
   await once(server, "listening");
   await app.start();
 
