@@ -1,13 +1,12 @@
-const unfinished = new Set<Promise<unknown>>();
+let allDone = Promise.resolve();
 
 /** Keeps the background task that delivered a fix running until this work ends. */
 export function holdAwake<Result>(work: Promise<Result>): Promise<Result> {
-  const release = () => unfinished.delete(work);
-  unfinished.add(work);
-  work.then(release, release);
+  allDone = Promise.allSettled([allDone, work]).then(() => {});
   return work;
 }
 
-export async function heldWork(): Promise<void> {
-  await Promise.allSettled([...unfinished]);
+/** Settles with all the work that has been held so far. */
+export function heldWork(): Promise<void> {
+  return allDone;
 }
