@@ -1,5 +1,5 @@
 import { execFileSync } from "node:child_process";
-import { cp, mkdir, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { cp, mkdir, readdir, rm, writeFile } from "node:fs/promises";
 import { basename } from "node:path";
 
 import { type BuildOptions, build, type Plugin } from "esbuild";
@@ -24,20 +24,6 @@ const AS_MODULES = {
   format: "esm",
   outExtension: { ".js": ".mjs" },
 } satisfies BuildOptions;
-
-/** A top-level constant made by zod, up to the end of its statement as Biome lays it out. */
-const SCHEMA = /^((?:export )?const \w+ =)(\s(?:z|\w+Schema)\s*\.[\s\S]*?);\n(?![ })\]])/gm;
-
-/** Lets esbuild drop the schemas that a command never uses, and zod with the last of them. */
-const pureSchemas: Plugin = {
-  name: "pure-schemas",
-  setup(bundler) {
-    bundler.onLoad({ filter: /packages.domain.*\.ts$/ }, async ({ path }) => ({
-      contents: (await readFile(path, "utf8")).replace(SCHEMA, "$1 /* @__PURE__ */ (() =>$2)();\n"),
-      loader: "ts",
-    }));
-  },
-};
 
 /** Few files need the geoid's grid, which is larger than all the rest. */
 const separateGeoid: Plugin = {
@@ -69,9 +55,7 @@ await Promise.all([
     minifyWhitespace: true,
     outExtension: { ".js": ".cjs" },
     supported: { "dynamic-import": false },
-    // Its build for Node loads worker threads, and asks for a module's address.
-    alias: { ...FOR_NODE.alias, fflate: "./packages/domain/node_modules/fflate/esm/browser.js" },
-    plugins: [pureSchemas, separateGeoid],
+    plugins: [separateGeoid],
   }),
   build({
     ...AS_MODULES,
@@ -104,8 +88,11 @@ const EXAMPLES = {
 };
 for (const [command, example] of Object.entries(EXAMPLES)) {
   await writeFile("dist/example", example);
-  execFileSync(process.execPath, ["dist/glider.mjs", command, "dist/example"], {
-    env: { GLIDER_SAVE_COMPILED: "1" },
-  });
+  execFileSync(process.execPath, [
+    "--import=tsx",
+    "scripts/saveCompiled.ts",
+    command,
+    "dist/example",
+  ]);
 }
 await rm("dist/example");

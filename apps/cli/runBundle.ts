@@ -1,22 +1,20 @@
 // An `import` of node:fs would also load its promises, streams and watchers.
-const { existsSync, readFileSync, writeFileSync } = process.getBuiltinModule("node:fs");
+const { existsSync, readFileSync } = process.getBuiltinModule("node:fs");
 const { createRequire } = process.getBuiltinModule("node:module");
 const { Script } = process.getBuiltinModule("node:vm");
 
 /** Compiled code fits only the kind of Node that made it. */
-function cacheOf(bundle: URL): URL {
+export function cacheOf(bundle: URL): URL {
   return new URL(`${bundle.href}.${process.version}-${process.platform}-${process.arch}.cache`);
 }
 
 /** Runs a CommonJS bundle, from the compiled code that the build left beside it if there is some. */
-export function runBundle(bundle: URL): void {
+export function runBundle(bundle: URL): InstanceType<typeof Script> {
   const cache = cacheOf(bundle);
   const script = new Script(`(function (require) {${readFileSync(bundle, "utf8")}\n})`, {
     filename: bundle.href,
     cachedData: existsSync(cache) ? readFileSync(cache) : undefined,
   });
   script.runInThisContext()(createRequire(bundle));
-  if (process.env.GLIDER_SAVE_COMPILED) {
-    process.once("exit", () => writeFileSync(cache, script.createCachedData()));
-  }
+  return script;
 }

@@ -4,9 +4,9 @@ import { type Limit, nominalM, readLimit } from "./limit";
 import { drawRecord, type Outline } from "./openAirShape";
 import {
   type ActiveWindow,
+  AIRSPACE_CLASSES,
   type AirspaceClass,
   ALWAYS,
-  airspaceClassSchema,
   type Skipped,
   type SkipReason,
   type Zone,
@@ -56,7 +56,7 @@ function readWindows(activations: string[]): readonly ActiveWindow[] {
 function classAndType(fields: Draft["fields"]): [AirspaceClass | null, string | null] {
   const code = fields.get("AC")?.toUpperCase() ?? "";
   const type = fields.get("AY")?.toUpperCase().replace("NONE", "");
-  const icaoClass = airspaceClassSchema.options.find((option) => option === code) ?? null;
+  const icaoClass = AIRSPACE_CLASSES.find((option) => option === code) ?? null;
   return [icaoClass, type || (icaoClass || code.startsWith("UNC") ? null : code || null)];
 }
 

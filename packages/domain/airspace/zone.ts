@@ -1,12 +1,9 @@
-import * as z from "zod";
-
 import type { Limit } from "./limit";
 
-export const zoneIdSchema = z.string().brand<"ZoneId">();
-export type ZoneId = z.infer<typeof zoneIdSchema>;
+export type ZoneId = `${string}|${string}`;
 
-export const airspaceClassSchema = z.enum(["A", "B", "C", "D", "E", "F", "G"]);
-export type AirspaceClass = z.infer<typeof airspaceClassSchema>;
+export const AIRSPACE_CLASSES = ["A", "B", "C", "D", "E", "F", "G"] as const;
+export type AirspaceClass = (typeof AIRSPACE_CLASSES)[number];
 
 /** Epoch milliseconds; an open end is infinite. */
 export type ActiveWindow = { readonly from: number; readonly to: number };
@@ -82,5 +79,5 @@ export function canWarn(zone: Zone, warnInOpenAir: boolean): boolean {
 export function zoneId(name: string, floor: Limit, ceiling: Limit, polygon: Ring): ZoneId {
   const limits = [floor, ceiling].map(({ reference, metres }) => reference + Math.round(metres));
   const shape = polygon.reduce((sum, degrees) => sum + degrees, 0).toFixed(5);
-  return zoneIdSchema.parse([name, ...limits, shape].join("|"));
+  return `${name}|${limits.join("|")}|${shape}`;
 }

@@ -1,15 +1,6 @@
-import * as z from "zod";
-
-import { MAX_TURNPOINTS, type Task } from "../task/task";
+import type { Task } from "../task/task";
 import { planOf } from "../task/taskPlan";
-
-export const attemptSchema = z.object({
-  /** When each turnpoint was reached, so its length is the index of the next. */
-  reachedT: z.array(z.number()).max(MAX_TURNPOINTS),
-  /** What the pilot's time counts from. */
-  startT: z.number().nullable(),
-});
-export type Attempt = z.infer<typeof attemptSchema>;
+import type { Attempt } from "./courseInput";
 
 /** The furthest first. A restart runs beside the attempt before it until it catches up. */
 export type Attempts = readonly [Attempt, ...Attempt[]];

@@ -1,37 +1,12 @@
-import * as z from "zod";
-
-import { taskIdSchema, taskSchema } from "../task/task";
 import { DAY_MS, MINUTE_MS } from "../time/durations";
 import type { Fix } from "../track/fix";
 import type { RecordingKind } from "../track/recordingKind";
 import type { FlightEvent, FlightState } from "../tracker/flightState";
-import { attemptSchema } from "./attempts";
 import type { CourseEvent } from "./courseEvent";
-import { type Polar, polarSchema } from "./finalGlide";
+import type { CourseInput, Polar } from "./courseInput";
 import { beginProgress, confirmBoard, isInGoal, type Progress, stepProgress } from "./progress";
 import { answerSafety, type Safety, stepSafety } from "./safety";
 import { answerPrompt, NEW_SESSION, type Session, stepSession } from "./session";
-
-const t = z.number();
-
-export const courseInputSchema = z.discriminatedUnion("kind", [
-  /** `resumed` is what an earlier recording of the day achieved. */
-  z.object({
-    kind: z.literal("task"),
-    t,
-    task: taskSchema.nullable(),
-    resumed: attemptSchema.optional(),
-  }),
-  z.object({ kind: z.literal("polar"), t, polar: polarSchema }),
-  z.object({ kind: z.literal("reopen"), t, taskId: taskIdSchema, deadlineT: t }),
-  z.object({ kind: z.literal("board"), t, index: z.int() }),
-  /** The last fix of the recording before this one, and the phone's time zone. */
-  z.object({ kind: z.literal("priorFix"), t, fixT: t, utcOffsetMin: z.number() }),
-  /** A check-in, or "I am OK". */
-  z.object({ kind: z.literal("checkIn"), t }),
-  z.object({ kind: z.literal("promptAnswer"), t }),
-]);
-export type CourseInput = z.infer<typeof courseInputSchema>;
 
 export type { CourseEvent };
 

@@ -1,18 +1,9 @@
-import * as z from "zod";
-
 import { gapM, type Point } from "../task/earth";
 import { touchesOf } from "../task/shortestRoute";
-import { arrivalAltitudeM } from "../task/task";
 import type { FlightState } from "../tracker/flightState";
+import type { Polar } from "./courseInput";
 import { type GoalAltitude, readGoalAltitude } from "./goalAltitude";
 import { isInGoal, type Progress } from "./progress";
-
-/** The glider at its best glide in still air. */
-export const polarSchema = z.object({
-  glideRatio: z.number().min(2).max(60),
-  speedMs: z.number().min(4).max(50),
-});
-export type Polar = z.infer<typeof polarSchema>;
 
 export type FinalGlide = { marginM: number; source: GoalAltitude["source"]; windKnown: boolean };
 
@@ -44,7 +35,7 @@ export function readFinalGlide(
   const { progress, polar } = flight.course;
   if (!progress?.spot || !progress.way || !polar || isInGoal(progress)) return null;
   const altitude = readGoalAltitude(flight);
-  const goalAltM = arrivalAltitudeM(progress.task);
+  const goalAltM = progress.task.goalAlt ?? progress.task.turnpoints.at(-1)?.altitude ?? null;
   const legs = [progress.spot, ...touchesOf(progress.way.touch)];
   const neededM = heightNeededM(legs, polar, flight.wind);
   if (!altitude || goalAltM === null || neededM === null) return null;

@@ -1,6 +1,6 @@
 import { type Airspace, createAirspace } from "../airspace/airspace";
 import { circle } from "../airspace/arc";
-import { ALWAYS, type Zone, zoneIdSchema } from "../airspace/zone";
+import { ALWAYS, type Zone } from "../airspace/zone";
 import { hearTraffic, NO_TRAFFIC, type SeenTarget, targetsAt } from "../device/traffic";
 import { destination, distanceM, type LatLon } from "../geo/sphere";
 import { type Task, type Turnpoint, taskIdSchema } from "../task/task";
@@ -53,7 +53,7 @@ function exampleTask(): Task {
 
 function exampleZone(): Zone {
   return {
-    id: zoneIdSchema.parse("example"),
+    id: "example|zone",
     name: "TMA 1",
     class: "D",
     type: "TMA",

@@ -104,8 +104,3 @@ export const taskSchema = fieldsSchema.superRefine((task, context) => {
   }
 });
 export type Task = z.infer<typeof taskSchema>;
-
-/** The altitude to arrive at: an elevated goal's, else the ground's. */
-export function arrivalAltitudeM(task: Task): number | null {
-  return task.goalAlt ?? task.turnpoints.at(-1)?.altitude ?? null;
-}

@@ -1,4 +1,5 @@
-import { unzlibSync } from "fflate";
+// The build for Node would load worker threads at each start of the command.
+import { unzlibSync } from "fflate/browser";
 import { toUint8Array } from "js-base64";
 
 import { MAX_TASK_BYTES, taskError } from "./taskError";

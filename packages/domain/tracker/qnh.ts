@@ -1,17 +1,8 @@
-import * as z from "zod";
-
-import { QNH_LIMITS_HPA, qnhForHeight } from "../altitude/atmosphere";
+import { qnhForHeight } from "../altitude/atmosphere";
 import { SECOND_MS } from "../time/durations";
 import type { Fix } from "../track/fix";
 import { JITTER_MS, type Recent } from "./recent";
-
-export const qnhInputSchema = z.object({
-  kind: z.literal("qnh"),
-  t: z.number(),
-  hpa: z.number().min(QNH_LIMITS_HPA.min).max(QNH_LIMITS_HPA.max),
-  origin: z.enum(["manual", "height", "gnss"]),
-});
-export type QnhInput = z.infer<typeof qnhInputSchema>;
+import type { QnhInput } from "./samples";
 
 export type Qnh = { readonly hpa: number; readonly origin: QnhInput["origin"] | "auto" };
 

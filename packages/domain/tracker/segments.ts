@@ -1,21 +1,8 @@
-import * as z from "zod";
-
 import { SECOND_MS } from "../time/durations";
 import type { FixMode } from "../track/fix";
 import type { TrackPoint } from "./recent";
+import type { SegmentMark } from "./samples";
 import { addTotals, NO_TOTALS, type Totals } from "./totals";
-
-export const segmentMarkSchema = z.object({
-  kind: z.literal("segmentMark"),
-  t: z.number(),
-  /** Names the segment. */
-  takeoffT: z.number(),
-  /** "auto" undoes the pilot's mark. */
-  mark: z.enum(["flight", "groundTravel", "auto"]),
-  /** Not the pilot's word but the recorder's, stored because terrain is not there in every run. */
-  byTerrain: z.boolean().optional(),
-});
-type SegmentMark = z.infer<typeof segmentMarkSchema>;
 
 /** From one detected takeoff to its landing. */
 export type Segment = {

@@ -1,4 +1,5 @@
-import { type Attempt, attemptSchema, carriedOver } from "@packages/domain/course/attempts";
+import { carriedOver } from "@packages/domain/course/attempts";
+import { type Attempt, attemptSchema } from "@packages/domain/course/courseInput";
 import { type Task, taskSchema } from "@packages/domain/task/task";
 import dayjs from "dayjs";
 import * as z from "zod";

@@ -1,6 +1,7 @@
 import { qnhForHeight, STANDARD_HPA } from "@packages/domain/altitude/atmosphere";
-import { type Qnh, type QnhInput, qnhInputSchema } from "@packages/domain/tracker/qnh";
+import type { Qnh } from "@packages/domain/tracker/qnh";
 import { readGnssAltitude, readPressureAltitude } from "@packages/domain/tracker/readings";
+import { type QnhInput, qnhInputSchema } from "@packages/domain/tracker/samples";
 import { fromUnit, toUnit } from "@packages/domain/units/units";
 import { useFormik } from "formik";
 import { useState } from "react";

@@ -1,4 +1,4 @@
-import { polarSchema } from "@packages/domain/course/finalGlide";
+import { polarSchema } from "@packages/domain/course/courseInput";
 import { useNavigation } from "@react-navigation/native";
 import { useFormik } from "formik";
 import { useTranslation } from "react-i18next";

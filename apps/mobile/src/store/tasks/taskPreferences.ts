@@ -1,4 +1,4 @@
-import { type Polar, polarSchema } from "@packages/domain/course/finalGlide";
+import { type Polar, polarSchema } from "@packages/domain/course/courseInput";
 import { taskIdSchema } from "@packages/domain/task/task";
 
 import { gliderTypePreference } from "../preferences/appPreferences";
