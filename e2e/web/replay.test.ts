@@ -120,7 +120,7 @@ test.describe("in California", () => {
     page,
   }) => {
     const part = await openReplay(page, [GLIDE, THERMAL, { ...GLIDE, sec: 1200, climbMs: -0.5 }]);
-    await expect(part("page")).toContainText(/14 Jul 2026|Jul 14, 2026/);
+    await expect(part("page")).toContainText("14 Jul 2026");
     await expect(part("time")).toHaveText("11:00:00Local");
     await press(page, "replay.time", "replay.nextThermal");
     await expect(part("time")).toHaveText(/18:05:0\dUTC/);

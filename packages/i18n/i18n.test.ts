@@ -34,7 +34,7 @@ test("plurals work without the engine's own rules", async () => {
 test("the latest choice wins over a slower one", async () => {
   await Promise.all([switchLanguage("pl"), switchLanguage("en")]);
 
-  expect([i18n.language, dayjs.locale()]).toEqual(["en", "en"]);
+  expect([i18n.language, dayjs("2027-01-07").format("ll")]).toEqual(["en", "7 Jan 2027"]);
 });
 
 test("a language that cannot be fetched changes nothing", async () => {

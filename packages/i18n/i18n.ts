@@ -2,6 +2,7 @@
 import "intl-pluralrules";
 
 import dayjs from "dayjs";
+import englishDates from "dayjs/locale/en-gb";
 import localizedFormat from "dayjs/plugin/localizedFormat";
 import utc from "dayjs/plugin/utc";
 import { createInstance } from "i18next";
@@ -11,6 +12,7 @@ import { TRANSLATIONS } from "./translations";
 
 dayjs.extend(localizedFormat);
 dayjs.extend(utc);
+dayjs.locale(englishDates);
 
 export const i18n = createInstance({
   lng: "en",
@@ -45,7 +47,7 @@ export async function switchLanguage(language: string): Promise<boolean> {
   }
   // A slow download must not undo a later choice.
   if (language === wanted) {
-    dayjs.locale(language);
+    dayjs.locale(language === "en" ? englishDates : language);
     globalThis.document?.documentElement.setAttribute("lang", language);
     await i18n.changeLanguage(language);
   }
