@@ -87,7 +87,7 @@ export function ChartPlot({ replay, window, shown, width, height }: Props) {
           [colors.ground, "none"].map((halo) => (
             <SvgText
               key={halo + metres}
-              x={2}
+              x={8}
               y={metres === high ? 11 : floor - 3}
               stroke={halo}
               strokeWidth={3}

@@ -43,7 +43,7 @@ export function NoticeBar() {
         testID={commonIds.notice}
         className="min-h-10 w-full max-w-md flex-row items-center rounded-2xl bg-ink"
       >
-        <Text className="flex-1 px-4 py-2 text-onInk">{text}</Text>
+        <Text className="flex-1 px-4 py-1 text-onInk leading-5">{text}</Text>
         {offer && (
           <Pressable
             role="button"

@@ -4,6 +4,7 @@ import { Pressable, type PressableProps } from "react-native";
 import { useIsLive } from "@/instruments/source";
 import { cn } from "@/theme/cn";
 import { type ColorName, useColors } from "@/theme/theme";
+import { TILE_GAP } from "../geometry";
 import { TileLabel } from "./TileFrame";
 import { useTile } from "./useTile";
 
@@ -30,6 +31,7 @@ export function TileButton(props: Props) {
     <Pressable
       role="button"
       aria-label={label}
+      hitSlop={TILE_GAP / 2}
       {...pressable}
       disabled={pressable.disabled || (liveOnly && !live)}
       className={cn(
