@@ -30,6 +30,8 @@ test.beforeAll(async () => {
 test.afterAll(() => server.stop());
 
 const rows = (page: Page) => page.getByTestId("wind.row");
+const mapLabel = (page: Page, name: string) =>
+  page.getByTestId("wind.mapLabel").filter({ hasText: name });
 
 async function openWeather(page: Page, at?: { latitude: number; longitude: number }) {
   if (at) {
@@ -48,8 +50,8 @@ test("the recorded replies of four countries reach the list, without location", 
   await press(page, "wind.openSearch");
   for (const [typed, row] of [
     ["gutsch", /^Gütsch, Andermatt2286\smfrom SSE.*stale13gust 17$/],
-    ["patscherkofel", /^PATSCHERKOFEL2251\smfrom SSW.*stale19gust 26$/],
-    ["balaguer", /^OS DE BALAGUER520\sm · reports hourlyfrom S.*stale14gust 24$/],
+    ["patscherkofel", /^Patscherkofel2251\smfrom SSW.*stale19gust 26$/],
+    ["balaguer", /^Os de Balaguer520\sm · reports hourlyfrom S.*stale14gust 24$/],
     ["urslja", /^Uršlja gora1696\smfrom N.*stale5gust 14$/],
   ] as const) {
     await page.getByTestId("wind.search").fill(typed);
@@ -58,6 +60,8 @@ test("the recorded replies of four countries reach the list, without location", 
   await expect(page.getByTestId("wind.sources")).toContainText("Source: ARSO");
   await press(page, "wind.scope.AT");
   await expect(page.getByText("No station matches")).toBeVisible();
+  await press(page, "wind.showAll");
+  await expect(rows(page)).toHaveText([/^Uršlja gora/]);
 });
 
 test("2,000 stations scroll with only the rows near the screen drawn", async ({ page }) => {
@@ -105,6 +109,21 @@ test("a favourite stays on top, and offline its reading ages to stale", async ({
   await page.goto(`${server.url}/app/weather`);
   await expect(page.getByTestId("wind.status")).toContainText("You are offline");
   await expect(rows(page).first()).toHaveText(/^Lake shore.*(4[5-9]|5\d) minstale22gust 36$/);
+  await press(page, "weather.tab.map");
+  await expect(mapLabel(page, "Launch ridge")).toHaveText("22/36staleLaunch ridge");
+});
+
+test("the wind map names its stations, zooms by buttons and finds its way back", async ({
+  page,
+}) => {
+  await openWeather(page, { latitude: LAUNCH.lat, longitude: LAUNCH.lon });
+  await press(page, "weather.tab.map");
+  await expect(mapLabel(page, "Lake shore")).toHaveText("22/36Lake shore");
+  await press(page, "maps.zoomIn", "maps.zoomIn");
+  await expect(mapLabel(page, "Lake shore")).toHaveCount(0);
+  await expect(mapLabel(page, "Launch ridge")).toBeInViewport();
+  await press(page, "maps.home");
+  await expect(mapLabel(page, "Lake shore")).toBeInViewport();
 });
 
 test("an empty region and a provider that is down are told apart", async ({ page, context }) => {

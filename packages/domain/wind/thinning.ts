@@ -6,6 +6,8 @@ import type { StationId, WindStation } from "./station";
 const WORLD_DP_AT_ZOOM_0 = 512;
 /** Room for an arrow and its figures. */
 const SPACING_DP = 52;
+/** The same with a name below. */
+export const NAMED_SPACING_DP = 68;
 /** From the middle of a large screen to its corner. */
 const IN_SIGHT_DP = 600;
 const ALL_FROM_ZOOM = 14;
@@ -26,6 +28,7 @@ export function thinStations(
   stations: WindStation[],
   favourites: readonly StationId[],
   now: number,
+  spacingDp = SPACING_DP,
 ): PlacedStation[] {
   const points = stations
     .map((station) => ({
@@ -37,7 +40,7 @@ export function thinStations(
     .sort((a, b) => b.tier - a.tier || peakKmh(b.station) - peakKmh(a.station));
 
   for (let zoom = 0; zoom < ALL_FROM_ZOOM; zoom++) {
-    const spacing = SPACING_DP / (WORLD_DP_AT_ZOOM_0 * 2 ** zoom);
+    const spacing = spacingDp / (WORLD_DP_AT_ZOOM_0 * 2 ** zoom);
     const columns = Math.ceil(1 / spacing) + 2;
     const cellOf = (x: number, y: number) =>
       Math.floor(y / spacing) * columns + Math.floor(x / spacing);

@@ -14,6 +14,8 @@ import { Text } from "../common/Text";
 import type { Trouble } from "./useProviderTroubles";
 import type { Wind } from "./useWind";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 function Link({ label, url }: { label: string; url: string }) {
   return (
     <Button
@@ -49,6 +51,7 @@ export function SourcesLine({ stations, wind: { answer, now }, troubles }: Props
   const [open, setOpen] = useState(false);
   const names = providersOf(stations).map(({ name }) => name);
   if (names.length === 0) return null;
+  const updated = answer && !answer.fault ? t("updated", { age: format.age(now - answer.at) }) : "";
 
   return (
     <>
@@ -61,7 +64,7 @@ export function SourcesLine({ stations, wind: { answer, now }, troubles }: Props
         <Text variant="caption" className="text-center text-xs">
           {joined(
             t("sourceList", { names: names.join(", ") }),
-            answer && !answer.fault && t("updated", { age: format.age(now - answer.at) }),
+            updated.replaceAll(" ", NO_BREAK_SPACE),
           )}
         </Text>
       </Pressable>

@@ -61,12 +61,12 @@ export function StationPage() {
     >
       <WindBanner wind={wind} troubles={troubles} />
       <Card className="gap-2">
-        <View className="flex-row flex-wrap items-center gap-x-5">
+        <View className="flex-row items-center gap-3">
           <WindArrow reading={station} stale={words.stale} size={64} />
           {(["mean", "gust"] as const).map((figure) => (
-            <View key={figure}>
+            <View key={figure} className="flex-1">
               <Text variant="label">{t(figure)}</Text>
-              <View className="flex-row items-baseline gap-1">
+              <View className="flex-row flex-wrap items-baseline gap-x-1">
                 <Text tabular className={cn("font-bold text-4xl", words.stale && "text-muted")}>
                   {words[figure].value}
                 </Text>

@@ -48,7 +48,7 @@ export const StationRow = memo(function StationRow(props: ListedStation & { now:
           {words.trend && <Text className="font-semibold text-xs">{words.trend}</Text>}
         </View>
       )}
-      <View className="min-w-12 items-end">
+      <View className="min-w-[52px] items-end">
         <Text tabular className={cn("font-bold text-2xl leading-7", words.stale && "text-muted")}>
           {words.mean.value}
         </Text>

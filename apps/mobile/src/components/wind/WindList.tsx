@@ -55,18 +55,18 @@ export function WindList({ position, locating, search, onSearch }: Props) {
     </View>
   );
 
+  const showAll =
+    list.scope === "all" ? null : (
+      <Button label={t("showAll")} testID={windIds.showAll} onPress={() => list.setScope("all")} />
+    );
   const empty =
     list.noMatch && wind.answer ? (
-      <EmptyState icon={SearchX} title={t("noMatch")} testID={windIds.status} />
+      <EmptyState icon={SearchX} title={t("noMatch")} testID={windIds.status}>
+        {showAll}
+      </EmptyState>
     ) : (
       <NoWind wind={wind} troubles={troubles}>
-        {list.scope === "near" ? (
-          <Button
-            label={t("showAll")}
-            testID={windIds.showAll}
-            onPress={() => list.setScope("all")}
-          />
-        ) : null}
+        {list.scope === "near" ? showAll : null}
       </NoWind>
     );
 

@@ -1,5 +1,6 @@
 import type { LatLon } from "@packages/domain/geo/sphere";
 import { STRENGTHS } from "@packages/domain/wind/conditions";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,6 +11,7 @@ import { WIND_ARROW_COLOR, WIND_COLORS } from "@/theme/wind";
 import { Banner } from "../common/Banner";
 import { Text } from "../common/Text";
 import { HereDot } from "../map/HereDot";
+import { MapButtons } from "../map/MapButtons";
 import { MapView } from "../map/MapView";
 import { SourcesLine } from "./Sources";
 import { StationLayer } from "./StationLayer";
@@ -50,13 +52,20 @@ export function WindMap({ position }: { position: LatLon | null }) {
       <View className="mt-2 flex-1">
         <MapView
           testID={windIds.map}
-          camera={map.camera}
-          onRegionChange={map.setRegion}
+          camera={map.view.camera}
+          onRegionChange={map.view.onRegionChange}
           onPress={map.openStation}
         >
-          <StationLayer pressable placed={map.placed} labelled={map.labelled} now={wind.now} />
+          <StationLayer
+            named
+            pressable
+            placed={map.placed}
+            labelled={map.labelled}
+            now={wind.now}
+          />
           {position && <HereDot {...position} />}
         </MapView>
+        <MapButtons view={map.view} homeIcon={LocateFixed} homeLabel={t("recentre")} />
         <View pointerEvents="none" className="absolute top-0 left-0 w-full max-w-sm gap-2 p-2">
           <WindBanner wind={wind} troubles={troubles} />
           {isEmpty && <Banner text={t("noStations")} />}

@@ -1,4 +1,5 @@
 import type { Bounds } from "@packages/domain/geo/bounds";
+import { placeName } from "@packages/domain/wind/placeName";
 import { wholeDegrees } from "@packages/domain/wind/requestBox";
 import type { StationId } from "@packages/domain/wind/station";
 import {
@@ -11,7 +12,10 @@ import type { AxiosRequestConfig } from "axios";
 import { api } from "@/api/client";
 
 export async function fetchStations(box: Bounds, config?: AxiosRequestConfig) {
-  return windReplySchema.parse((await api.get(`/wind?bbox=${wholeDegrees(box)}`, config)).data);
+  const { data } = await api.get(`/wind?bbox=${wholeDegrees(box)}`, config);
+  return windReplySchema
+    .parse(data)
+    .map((station) => ({ ...station, name: placeName(station.name) }));
 }
 
 export async function fetchHistory(id: StationId) {
