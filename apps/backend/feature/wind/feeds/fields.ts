@@ -35,10 +35,11 @@ export const metresPerSecondAsKmh = measured.transform((ms) =>
 
 export const stationCode = z.union([z.string(), z.number().transform(String)]);
 
-/** ISO 8601, with or without seconds. A time that names no offset is UTC. */
+/** ISO 8601, with or without seconds and the T. A time that names no offset is UTC. */
 export const isoTime = z
   .string()
-  .regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/)
+  .regex(/^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)?$/)
+  .transform((text) => text.replace(" ", "T"))
   .transform((text) => Date.parse(/T[\d:.]+$/.test(text) ? `${text}Z` : text));
 
 export function utcTime(text: string, format: string): number {

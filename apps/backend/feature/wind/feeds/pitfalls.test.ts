@@ -78,6 +78,15 @@ it("SLF: a newer row without a speed hides nothing", async () => {
   expect(await rig.stations()).toMatchObject([{ speed: 18, observedAt: slfRow.measure_date }]);
 });
 
+it("a time with a space for its T is the same instant", async () => {
+  const spaced = {
+    ...slfRow,
+    measure_date: slfRow.measure_date.replace("T", " ").replace("Z", ""),
+  };
+  const rig = await collected("slf", slfReplies(SLF_SITES, [spaced]));
+  expect(await rig.stations()).toMatchObject([{ observedAt: slfRow.measure_date }]);
+});
+
 describe("GeoSphere", () => {
   it("takes gust, direction and time from the index of the last speed", async () => {
     expect(await (await collected("geosphere", AUSTRIA)).stations()).toMatchObject([
