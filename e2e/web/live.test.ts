@@ -36,6 +36,8 @@ test("check 7: five positions recorded offline arrive as seq 1 to 5, once each",
   await sendFixes(page, fixes.slice(1));
   await expect(page.getByTestId("live.status")).toHaveText("Live queued");
   expect(await points()).toEqual([]);
+  await press(page, "live.status");
+  await expect(page.getByTestId("live.queued")).toContainText("Your positions are kept");
 
   await context.setOffline(false);
   await expect
@@ -44,6 +46,7 @@ test("check 7: five positions recorded offline arrive as seq 1 to 5, once each",
     })
     .toEqual(fixes.slice(TAKEOFF).map(({ t }, index) => [index + 1, t]));
   await expect(page.getByTestId("live.status")).toHaveText("Live");
+  await expect(page.getByTestId("live.queued")).toBeHidden();
 });
 
 test("check 8: a position with no altitude is sent as null; a 403 then stops only live tracking", async ({
@@ -77,6 +80,9 @@ test("check 10: a wrong password deletes nothing, and the right one the account"
   await press(page, "tab.settings", "settings.account", "account.mode.register");
   const email = `${crypto.randomUUID()}@example.org`;
   await page.getByTestId("account.displayName").fill("Pilot A");
+  await page.getByTestId("account.email").fill("pilot@");
+  await press(page, "account.submit");
+  await expect(page.getByText("Enter a full email address.")).toBeVisible();
   await signIn(page, email);
   const login = async () =>
     (await callerOf(glider.url)("POST", "/auth/login", { email, password: PASSWORD })).status;
@@ -112,7 +118,7 @@ test("a flight recorded signed out uploads privately after sign-in", async ({ pa
     .toMatchObject([{ title: "Evening glide", privacy: "private", origin: "recorded" }]);
 });
 
-test("a follower sees the track and a photo; a 401 signs the pilot out and recording goes on", async ({
+test("a follower sees the track and both photos of one place; a 401 signs the pilot out and recording goes on", async ({
   page,
   context,
   guard,
@@ -134,20 +140,26 @@ test("a follower sees the track and a photo; a 401 signs the pilot out and recor
     mimeType: "image/jpeg",
     buffer: await page.screenshot({ type: "jpeg" }),
   };
-  await pickFiles(page, "live.capture", [photo]);
-  await expect
-    .poll(async () => (await points()).filter(({ mediaUrl }) => mediaUrl))
-    .toHaveLength(1);
+  const pins = async () => (await points()).filter(({ mediaUrl }) => mediaUrl);
+  for (const count of [1, 2]) {
+    await pickFiles(page, "live.capture", [photo]);
+    await expect.poll(pins).toHaveLength(count);
+  }
 
   // A second tab has no database and so no account.
   const follower = await context.newPage();
-  const asksForNew = follower.waitForRequest(/after=31/);
+  const asksForNew = follower.waitForRequest(/after=32/);
   await follower.goto(`/app/follow/${user.privateToken}`);
   await expect(follower.getByTestId("follow.altitude")).toContainText(
     `${Math.round(fixes[39].gnssAlt)}`,
   );
-  await press(follower, "follow.pin");
-  await expect(follower.getByRole("dialog").locator("img")).toHaveJSProperty("complete", true);
+  const [covered, topmost] = await pins();
+  const shown = (mediaUrl: string) =>
+    follower.getByRole("dialog").locator(`img[src$="${mediaUrl}"]`);
+  await follower.getByTestId("follow.pin").last().click();
+  await expect(shown(topmost.mediaUrl)).toHaveJSProperty("naturalWidth", 360);
+  await press(follower, "follow.previous");
+  await expect(shown(covered.mediaUrl)).toHaveJSProperty("naturalWidth", 360);
   expect((await asksForNew).headers()).not.toHaveProperty("authorization");
   await follower.close();
 

@@ -30,6 +30,7 @@ export const uploadIds = {
 export const liveIds = {
   status: "live.status",
   mode: "live.mode",
+  queued: "live.queued",
   continue: "live.continue",
   link: "live.link",
   share: "live.share",
@@ -43,4 +44,6 @@ export const liveIds = {
   age: "follow.age",
   altitude: "follow.altitude",
   pin: "follow.pin",
+  previousPin: "follow.previous",
+  nextPin: "follow.next",
 };

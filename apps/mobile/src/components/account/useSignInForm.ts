@@ -25,13 +25,14 @@ export function useSignInForm(onDone?: () => void) {
     409: t("fault.emailTaken"),
   });
   const passwordHint = t("passwordHint", { length: MIN_PASSWORD_LENGTH });
+  const email = t("fault.notEmail");
 
   const form = useFormik({
     initialValues: { email: "", password: "", displayName },
     validate:
       mode === "login"
-        ? validateWith(loginSchema)
-        : validateWith(registerSchema, { password: passwordHint }),
+        ? validateWith(loginSchema, { email })
+        : validateWith(registerSchema, { email, password: passwordHint }),
     onSubmit: (values) => {
       setTriedMode(mode);
       return run(async () => {

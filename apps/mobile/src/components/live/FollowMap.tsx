@@ -9,16 +9,20 @@ import type { MultiLineString } from "geojson";
 import Camera from "lucide-react-native/icons/camera";
 import Maximize from "lucide-react-native/icons/maximize";
 import Video from "lucide-react-native/icons/video";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { liveIds as ids } from "@/testIds/live";
 import { useColors } from "@/theme/theme";
-import { IconButton } from "../common/IconButton";
 import { GeoLayer } from "../map/GeoLayer";
+import { MapButtons } from "../map/MapButtons";
 import { MapMarker } from "../map/MapMarker";
 import { MapView } from "../map/MapView";
+import { useFreeCamera } from "../map/useFreeCamera";
+
+/** A pin stands above its place, and the buttons are on the right. */
+const ROOM_FOR_PINS = { top: 72, right: 92, bottom: 44, left: 36 };
 
 type Props = {
   track: FollowedTrack;
@@ -43,18 +47,11 @@ export function FollowMap({ track, last, onPin, children }: Props) {
   const flown = useMemo(() => linesOf(track.stretches), [track]);
   const gaps = useMemo(() => linesOf(gapsOf(track)), [track]);
   const bounds = useMemo(() => boundsOf(track.stretches.flat()), [track]);
-  // Once the follower has moved the map, it stays where they put it.
-  const [pinnedCentre, setPinnedCentre] = useState<LatLon | null>(null);
-  const camera =
-    pinnedCentre || !bounds ? { center: pinnedCentre ?? last } : { bounds, padding: 56 };
+  const view = useFreeCamera(bounds ? { bounds, padding: ROOM_FOR_PINS } : { center: last });
 
   return (
     <View className="flex-1">
-      <MapView
-        camera={camera}
-        onRegionChange={({ byUser, center }) => byUser && setPinnedCentre(center)}
-        testID={ids.map}
-      >
+      <MapView camera={view.camera} onRegionChange={view.onRegionChange} testID={ids.map}>
         <GeoLayer
           id="follow-gaps"
           data={gaps}
@@ -82,9 +79,6 @@ export function FollowMap({ track, last, onPin, children }: Props) {
             },
           ]}
         />
-        <MapMarker position={last}>
-          <View className="h-5 w-5 rounded-full border-2 border-outline bg-accent" />
-        </MapMarker>
         {track.pins.map((pin) => {
           const Icon = isClip(pin) ? Video : Camera;
           return (
@@ -92,23 +86,24 @@ export function FollowMap({ track, last, onPin, children }: Props) {
               <View
                 aria-label={t(isClip(pin) ? "follow.clip" : "follow.photo")}
                 testID={ids.pin}
-                className="h-11 w-11 items-center justify-center rounded-full border-2 border-ink bg-surface"
+                className="items-center"
               >
-                <Icon size={20} color={colors.ink} />
+                <View className="h-11 w-11 items-center justify-center rounded-full border-2 border-ink bg-surface">
+                  <Icon size={20} color={colors.ink} />
+                </View>
+                <View className="h-4 w-0.5 bg-ink" />
               </View>
             </MapMarker>
           );
         })}
+        <MapMarker position={last}>
+          <View className="h-7 w-7 rounded-full border-2 border-outline bg-halo p-0.5">
+            <View className="flex-1 rounded-full border border-outline bg-accent" />
+          </View>
+        </MapMarker>
         {children}
       </MapView>
-      {pinnedCentre && (
-        <IconButton
-          icon={Maximize}
-          label={t("follow.centre")}
-          onPress={() => setPinnedCentre(null)}
-          className="absolute right-3 bottom-3 border border-edge bg-surface"
-        />
-      )}
+      <MapButtons view={view} homeIcon={Maximize} homeLabel={t("follow.centre")} />
     </View>
   );
 }

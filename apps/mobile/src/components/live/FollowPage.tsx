@@ -1,14 +1,11 @@
 import { type FollowedPoint, lastPosition } from "@packages/domain/live/followedTrack";
 import type { FollowLink } from "@packages/domain/live/followLink";
-import { Image } from "expo-image";
 import Link2Off from "lucide-react-native/icons/link-2-off";
 import Radio from "lucide-react-native/icons/radio";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
-import { api } from "@/api/client";
-import { useFormat } from "@/hooks/useFormat";
 import { useRouteParams } from "@/navigation/useRouteParams";
 import { BUILT_IN_SERVER } from "@/platform/builtInServer";
 import { useAppSelector } from "@/store/hooks";
@@ -18,20 +15,17 @@ import { Banner } from "../common/Banner";
 import { EmptyState } from "../common/EmptyState";
 import { Page } from "../common/Page";
 import { Pending } from "../common/Pending";
-import { Sheet } from "../common/Sheet";
-import { FollowMap, isClip } from "./FollowMap";
+import { FollowMap } from "./FollowMap";
 import { LastPosition } from "./LastPosition";
+import { MediaSheet } from "./MediaSheet";
 import { useFollowedFlight } from "./useFollowedFlight";
 
 function Follow(link: FollowLink) {
   const { t } = useTranslation(["live", "common"]);
-  const format = useFormat();
   const { followed, error, gone } = useFollowedFlight(link);
-  const [photo, setPhoto] = useState<FollowedPoint | null>(null);
+  const [pin, setPin] = useState<FollowedPoint>();
   const { width, height } = useWindowDimensions();
   const wide = width > height;
-  const fileOf = (pin: FollowedPoint) =>
-    api.getUri({ baseURL: link.server, url: `${pin.mediaUrl}` });
   const last = followed && lastPosition(followed.track);
 
   if (gone || !followed) {
@@ -56,25 +50,14 @@ function Follow(link: FollowLink) {
       ) : null}
       {last ? (
         <View className={cn("flex-1", wide && "flex-row")}>
-          <FollowMap
-            track={followed.track}
-            last={last}
-            onPin={(pin) => (isClip(pin) ? Linking.openURL(fileOf(pin)) : setPhoto(pin))}
-          />
+          <FollowMap track={followed.track} last={last} onPin={setPin} />
           <LastPosition track={followed.track} last={last} beside={wide} />
         </View>
       ) : (
         <EmptyState icon={Radio} title={t("follow.notYet")} text={t("follow.notYetHint")} />
       )}
-      {photo && (
-        <Sheet title={format.dateTime(photo.t)} onClose={() => setPhoto(null)}>
-          <Image
-            source={fileOf(photo)}
-            accessibilityLabel={t("follow.photo")}
-            contentFit="contain"
-            style={{ height: height * 0.65 }}
-          />
-        </Sheet>
+      {pin && followed.track.pins.includes(pin) && (
+        <MediaSheet server={link.server} pins={followed.track.pins} pin={pin} onShow={setPin} />
       )}
     </Page>
   );

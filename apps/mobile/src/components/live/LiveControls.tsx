@@ -17,7 +17,7 @@ import { useLiveControls } from "./useLiveControls";
 /** In Settings and in the cockpit. `children` go below the personal link. */
 export function LiveControls({ children }: { children?: ReactNode }) {
   const { t } = useTranslation(["live", "common"]);
-  const { mode, setMode, held, refused, liftHold, personalLink, flightLink, share } =
+  const { mode, setMode, held, queued, refused, liftHold, personalLink, flightLink, share } =
     useLiveControls();
 
   if (!mode || !personalLink) {
@@ -31,6 +31,7 @@ export function LiveControls({ children }: { children?: ReactNode }) {
   return (
     <>
       {refused && <Banner tone="warning" text={t("refused")} />}
+      {queued && <Banner tone="warning" text={t("queued")} testID={ids.queued} />}
       {held && (
         <Banner tone="warning" text={t("held")}>
           <Button large label={t("continue")} onPress={liftHold} testID={ids.continue} />

@@ -18,6 +18,7 @@ export function useLiveControls() {
   const notify = useNotice();
   const { account, changeUser } = useAccount();
   const held = useAppSelector((state) => state.live.feed === "held");
+  const queued = useAppSelector(({ live }) => live.feed === "on" && !live.reachable);
   const flightId = useAppSelector((state) => state.recording.flight?.id);
   const { data: session } = useLoaded(
     useCallback(async () => flightId && liveQueueRepository.session(flightId), [flightId]),
@@ -31,6 +32,7 @@ export function useLiveControls() {
     mode: account?.user.liveDefault,
     setMode: (liveDefault: LiveMode) => changeUser({ liveDefault }),
     held,
+    queued,
     refused: session?.state === "refused",
     liftHold: () => dispatch(holdLifted()),
     personalLink: linkTo(account?.user.privateToken),
