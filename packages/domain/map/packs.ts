@@ -56,8 +56,28 @@ export function packTiles(cell: Cell, kind: PackKind): PackTile[] {
   return kind === "heights" ? of("elevation", ELEVATION_ZOOM) : [];
 }
 
-export function estimateBytes(cell: Cell, kind: PackKind): number {
-  return packTiles(cell, kind).reduce((sum, tile) => sum + TILESETS[tile.tileset].typicalBytes, 0);
+export function estimateBytes(wanted: readonly (Cell & { kind: PackKind })[]): number {
+  return wanted
+    .flatMap((pack) => packTiles(pack, pack.kind))
+    .reduce((sum, tile) => sum + TILESETS[tile.tileset].typicalBytes, 0);
+}
+
+/** What must still be fetched to take a cell offline in a style. */
+export function missingPacks(cell: Cell, style: MapStyle, packs: readonly Pack[]) {
+  const { latFloor, lonFloor } = cell;
+  const own = packs.filter((pack) => cellName(pack) === cellName(cell) && pack.state !== "failed");
+  const kinds: PackKind[] = ["heights", style];
+  return kinds
+    .filter((kind) => !own.some((pack) => pack.kind === kind))
+    .map((kind) => ({ latFloor, lonFloor, kind }));
+}
+
+/** Whether a style shows here without a connection. The terrain style's pack holds Topo too. */
+export function showsOffline({ packs }: OfflineCell, style: MapStyle): boolean {
+  const held = packs.flatMap(({ kind, stored }) =>
+    stored && isMapStyle(kind) ? STYLE_TILESETS[kind] : [],
+  );
+  return STYLE_TILESETS[style].every((tileset) => held.includes(tileset));
 }
 
 /** A phone finds a map pack's tiles by their address, so a new token calls for a refresh too. */

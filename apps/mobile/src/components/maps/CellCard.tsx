@@ -1,5 +1,14 @@
 import { cellName } from "@packages/domain/map/cell";
-import { isMapStyle, needsRefresh, type OfflineCell, type Pack } from "@packages/domain/map/packs";
+import {
+  estimateBytes,
+  isMapStyle,
+  missingPacks,
+  needsRefresh,
+  type OfflineCell,
+  type Pack,
+  showsOffline,
+} from "@packages/domain/map/packs";
+import type { MapStyle } from "@packages/domain/map/styles";
 import { MINUTE_MS } from "@packages/domain/time/durations";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -20,7 +29,7 @@ import { DeleteButton } from "../common/DeleteButton";
 import { Text } from "../common/Text";
 import { megabytes } from "./megabytes";
 
-export function CellCard({ cell }: { cell: OfflineCell }) {
+export function CellCard({ cell, style }: { cell: OfflineCell; style: MapStyle }) {
   const { t } = useTranslation(["maps", "common"]);
   const format = useFormat();
   const dispatch = useDispatch();
@@ -29,6 +38,11 @@ export function CellCard({ cell }: { cell: OfflineCell }) {
   const percent = useAppSelector(({ maps }) => (cell.state === "downloading" ? maps.percent : 0));
   const failed = cell.packs.filter(({ state }) => state === "failed");
   const old = cell.packs.filter((pack) => provider && needsRefresh(pack, provider, now));
+  const lacksStyle =
+    provider !== null &&
+    !showsOffline(cell, style) &&
+    cell.packs.every(({ kind }) => kind !== style);
+  const missing = missingPacks(cell, style, cell.packs);
 
   function describe({ kind, state, stored }: Pack): string {
     return joined(
@@ -50,6 +64,18 @@ export function CellCard({ cell }: { cell: OfflineCell }) {
           {describe(pack)}
         </Text>
       ))}
+      {lacksStyle && (
+        <View className="gap-2 pb-1">
+          <Text className="font-medium text-accentInk text-sm">
+            {joined(t(`style.${style}`), t("notDownloaded"))}
+          </Text>
+          <Button
+            label={t("download", { size: megabytes(estimateBytes(missing)) })}
+            testID={mapsIds.addStyle}
+            onPress={() => dispatch(packsRequested(missing))}
+          />
+        </View>
+      )}
       {failed.length > 0 && <Text className="text-danger text-sm">{t("failedHint")}</Text>}
       <View className="flex-row flex-wrap justify-end gap-3 pt-1">
         <DeleteButton testID={mapsIds.delete} onDelete={() => dispatch(cellDeleted(cell))} />

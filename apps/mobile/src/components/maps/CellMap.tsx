@@ -6,9 +6,12 @@ import {
   cellsIn,
   isOnMap,
 } from "@packages/domain/map/cell";
-import type { OfflineCell } from "@packages/domain/map/packs";
+import { type OfflineCell, showsOffline } from "@packages/domain/map/packs";
+import type { MapStyle } from "@packages/domain/map/styles";
 import type { MultiLineString, MultiPolygon } from "geojson";
+import Check from "lucide-react-native/icons/check";
 import { useMemo, useState } from "react";
+import { View } from "react-native";
 
 import { useLoaded } from "@/hooks/useLoaded";
 import { location } from "@/platform/location";
@@ -56,14 +59,28 @@ function squares(cells: Cell[]): MultiPolygon {
   };
 }
 
-type Props = { offline: OfflineCell[]; chosen: Cell[]; onPress: (cell: Cell) => void };
+const isOnItsWay = ({ state }: OfflineCell) => state === "queued" || state === "downloading";
 
-export function CellMap({ offline, chosen, onPress }: Props) {
+type Props = {
+  offline: OfflineCell[];
+  style: MapStyle;
+  chosen: Cell[];
+  onPress: (cell: Cell) => void;
+};
+
+export function CellMap({ offline, style, chosen, onPress }: Props) {
   const colors = useColors();
   const { data: here } = useLoaded(location.roughPosition);
   const [region, setRegion] = useState<MapRegion | null>(null);
-  const ready = useMemo(() => squares(offline.filter(({ state }) => state === "ready")), [offline]);
-  const wanted = useMemo(() => squares(chosen), [chosen]);
+  const stored = useMemo(
+    () => offline.filter((cell) => showsOffline(cell, style)),
+    [offline, style],
+  );
+  const ready = useMemo(() => squares(stored), [stored]);
+  const wanted = useMemo(
+    () => squares([...chosen, ...offline.filter(isOnItsWay)]),
+    [chosen, offline],
+  );
   const inView = region && region.zoom > 4.5 ? cellsIn(region.bounds) : [];
 
   return (
@@ -104,7 +121,17 @@ export function CellMap({ offline, chosen, onPress }: Props) {
             key={cellName(cell)}
             position={{ lat: cell.latFloor + 0.5, lon: cell.lonFloor + 0.5 }}
           >
-            <Text className="rounded bg-surface px-1 text-xs opacity-80">{cellName(cell)}</Text>
+            <View pointerEvents="none" className="items-center gap-1">
+              {stored.some((each) => cellName(each) === cellName(cell)) && (
+                <View
+                  testID={mapsIds.readyMark}
+                  className="rounded-full border border-outline bg-surface p-1"
+                >
+                  <Check size={16} strokeWidth={3} color={colors.good} />
+                </View>
+              )}
+              <Text className="rounded bg-surface px-1 text-xs opacity-80">{cellName(cell)}</Text>
+            </View>
           </MapMarker>
         ))}
     </MapView>

@@ -10,7 +10,6 @@ import { mapsIds } from "@/testIds/maps";
 import { cn } from "@/theme/cn";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
-import { Card } from "../common/Card";
 import { Page } from "../common/Page";
 import { Row } from "../common/Row";
 import { Section } from "../common/Section";
@@ -31,7 +30,12 @@ export function MapsPage() {
     <Page tab scroll={false} title={t("common:tab.maps")}>
       <View className={cn("flex-1", width > height && "flex-row")}>
         <View className="flex-[2]">
-          <CellMap offline={maps.offline} chosen={maps.chosen} onPress={maps.toggle} />
+          <CellMap
+            offline={maps.offline}
+            style={maps.style}
+            chosen={maps.chosen}
+            onPress={maps.toggle}
+          />
         </View>
         <View className="flex-[3]">
           <ScrollView contentContainerClassName="gap-4 p-4">
@@ -58,7 +62,7 @@ export function MapsPage() {
             )}
             <Section title={t("offline")}>
               {maps.offline.map((cell) => (
-                <CellCard key={cellName(cell)} cell={cell} />
+                <CellCard key={cellName(cell)} cell={cell} style={maps.style} />
               ))}
               <Button
                 variant="secondary"
@@ -67,14 +71,12 @@ export function MapsPage() {
                 onPress={maps.importSrtm}
               />
             </Section>
-            <Card className="p-0">
-              <Row
-                icon={ShieldAlert}
-                title={t("airspace:title")}
-                testID={mapsIds.airspace}
-                onPress={() => navigation.navigate("AirspaceSettings")}
-              />
-            </Card>
+            <Row
+              icon={ShieldAlert}
+              title={t("airspace:title")}
+              testID={mapsIds.airspace}
+              onPress={() => navigation.navigate("AirspaceSettings")}
+            />
           </ScrollView>
         </View>
       </View>

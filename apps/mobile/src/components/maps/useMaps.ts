@@ -1,5 +1,5 @@
 import { type Cell, cellName } from "@packages/domain/map/cell";
-import { estimateBytes, offlineCells, type PackKind } from "@packages/domain/map/packs";
+import { estimateBytes, missingPacks, offlineCells } from "@packages/domain/map/packs";
 import { MAX_SRTM_BYTES } from "@packages/domain/terrain/heightGrid";
 import { readSrtmFile } from "@packages/domain/terrain/readSrtmFile";
 import { useFocusEffect } from "@react-navigation/native";
@@ -26,18 +26,7 @@ export function useMaps() {
   const offline = useMemo(() => offlineCells(packs ?? []), [packs]);
   useFocusEffect(useCallback(() => void dispatch(providerWanted({ again: true })), [dispatch]));
 
-  const kinds: PackKind[] = ["heights", style];
-  const missing = chosen
-    .flatMap((cell) => kinds.map((kind) => ({ ...cell, kind })))
-    .filter(
-      (wanted) =>
-        !packs?.some(
-          (pack) =>
-            pack.kind === wanted.kind &&
-            cellName(pack) === cellName(wanted) &&
-            pack.state !== "failed",
-        ),
-    );
+  const missing = chosen.flatMap((cell) => missingPacks(cell, style, packs ?? []));
 
   return {
     style,
@@ -45,7 +34,7 @@ export function useMaps() {
     hasTiles: provider !== null,
     offline,
     chosen,
-    missingBytes: missing.reduce((sum, pack) => sum + estimateBytes(pack, pack.kind), 0),
+    missingBytes: estimateBytes(missing),
 
     toggle(cell: Cell) {
       const others = chosen.filter((other) => cellName(other) !== cellName(cell));
