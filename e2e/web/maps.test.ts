@@ -98,15 +98,20 @@ F) GND G) FL100
 A0002/27 NOTAMN
 Q) LSAS/QRRCD/IV/BO/W/000/100/4700N00800E003
 A) LSAS B) 2701010000 C) PERM
-E) LS-R7 NOT ACTIVE`;
+E) LS-R7 NOT ACTIVE
+A0003/25 NOTAMN
+Q) LSAS/QRRCD/IV/BO/W/000/100/4700N00800E003
+A) LSAS B) 2501010000 C) 2501020000
+E) LS-R8 NOT ACTIVE`;
   const cable = "lat,lon,lat2,lon2,type,top\n46.49,8.506,46.51,8.506,cable,1900\n";
   await openApp(page);
   await press(page, "tab.maps", "maps.airspace", "airspace.paste");
   await page.getByTestId("airspace.pasteText").fill(notice);
   await press(page, "airspace.pasteSave");
   await expect(page.getByTestId("airspace.file")).toHaveCount(1);
-  await press(page, "airspace.withoutEffect");
+  await press(page, "page.back", "maps.airspace", "airspace.withoutEffect");
   await expect(page.getByText("LS-R7 NOT ACTIVE")).toBeVisible();
+  await expect(page.getByText("LS-R8 NOT ACTIVE")).toBeHidden();
   await press(page, "sheet.close");
   await pickFiles(page, "airspace.import.obstacles", textFile("cables.csv", cable));
   await expect(page.getByTestId("airspace.file")).toHaveCount(2);
@@ -153,6 +158,13 @@ test("a cell that failed is retried, and then works with the tile server stopped
       "naturalWidth",
       88,
     );
+
+    await expect(page.getByTestId("maps.readyMark")).toHaveCount(1);
+    await press(page, "maps.style.dark");
+    await expect(page.getByTestId("maps.cell")).toContainText("Dark · Not downloaded");
+    await expect(page.getByTestId("maps.readyMark")).toHaveCount(0);
+    await press(page, "maps.addStyle");
+    await expect(page.getByTestId("maps.readyMark")).toHaveCount(1, { timeout: 30_000 });
 
     await page.clock.setSystemTime(Date.now() + 31 * DAY_MS);
     await page.reload();

@@ -112,6 +112,14 @@ test("an obstacle notice puts up a cable or masts for as long as it holds", () =
   expect(withoutEffect(read("CRANE NEAR THE CHURCH"))).toHaveLength(1);
 });
 
+test("a longitude without its leading zero places an obstacle only inside the Q circle", () => {
+  const placed = (position: string) =>
+    noticedObstacles(readNotices(notice(`CRANE PSN ${position}`, { code: "OBCE" })).notices);
+  expect(placed("462400N 070300E")).toMatchObject([{ points: [{ lat: 46.4, lon: 7.05 }] }]);
+  expect(placed("462400.50N 070300.50E")).toEqual(placed("462400.50N 0070300.50E"));
+  expect(placed("462400N 007030E")).toEqual([]);
+});
+
 describe.skipIf(!hasSamples)("real briefings", () => {
   test("every notice and every schedule is read", () => {
     const { about: _, ...files } = JSON.parse(readSample("notam/expected.json").toString());

@@ -27,6 +27,7 @@ export function AirspaceList() {
         <EmptyState
           icon={ShieldAlert}
           title={t(emptyBecause, { distance: format.distance(LISTED_WITHIN_M).text })}
+          text={emptyBecause === "noAirspace" ? t("noAirspaceHint") : undefined}
         />
       }
       ListFooterComponent={

@@ -1,10 +1,11 @@
-import { hazardKindSchema } from "@packages/domain/hazards/hazardFile";
+import { type HazardKind, hazardKindSchema } from "@packages/domain/hazards/hazardFile";
 import { MINUTE_MS } from "@packages/domain/time/durations";
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { joined } from "@/format/windWording";
 import { useFormat } from "@/hooks/useFormat";
 import { useLoaded } from "@/hooks/useLoaded";
 import { useNow } from "@/hooks/useNow";
@@ -18,7 +19,6 @@ import {
 import { airspaceIds } from "@/testIds/maps";
 import { ZONE_COLORINGS } from "@/theme/airspace";
 import { Button } from "../common/Button";
-import { Card } from "../common/Card";
 import { DeleteButton } from "../common/DeleteButton";
 import { Page } from "../common/Page";
 import { Row } from "../common/Row";
@@ -27,7 +27,14 @@ import { Segmented } from "../common/Segmented";
 import { SwitchRow } from "../common/SwitchRow";
 import { ImportReport } from "./ImportReport";
 import { PasteSheet } from "./PasteSheet";
+import { UnplacedNotices } from "./UnplacedNotices";
 import { useHazardImport } from "./useHazardImport";
+
+const PLACE_FORMATS = "CSV, GeoJSON, KML";
+const FORMATS: Partial<Record<HazardKind, string>> = {
+  obstacles: PLACE_FORMATS,
+  hotspots: PLACE_FORMATS,
+};
 
 export function AirspaceSettingsPage() {
   const { t } = useTranslation(["airspace", "common"]);
@@ -55,22 +62,23 @@ export function AirspaceSettingsPage() {
           {stored
             .filter((file) => file.kind === kind)
             .map((file) => (
-              <Card className="p-0" key={file.origin + file.name} testID={airspaceIds.file}>
-                <Row
-                  title={file.name}
-                  detail={t("fileDetail", {
-                    entries: file.entries,
-                    age: format.age(now - file.datedAt),
-                  })}
-                  trailing={<DeleteButton className="max-w-[50%]" onDelete={() => remove(file)} />}
-                />
-              </Card>
+              <Row
+                key={file.origin + file.name}
+                testID={airspaceIds.file}
+                title={file.name}
+                detail={t("fileDetail", {
+                  entries: file.entries,
+                  age: format.age(now - file.datedAt),
+                })}
+                trailing={<DeleteButton className="max-w-[50%]" onDelete={() => remove(file)} />}
+              />
             ))}
+          {kind === "notices" && <UnplacedNotices now={now} />}
           <View className="flex-row gap-3">
             <Button
               variant="secondary"
               className="flex-1"
-              label={t("common:import")}
+              label={joined(t("common:import"), FORMATS[kind])}
               busy={busy === kind}
               testID={airspaceIds.import(kind)}
               onPress={() => pick(kind)}
@@ -96,10 +104,8 @@ export function AirspaceSettingsPage() {
           onChange={setColoring}
           testID={airspaceIds.colorBy}
         />
-        <Card className="p-0">
-          <SwitchRow title={t("warnInOpenAir")} value={warnInOpenAir} onChange={setWarnInOpenAir} />
-          <SwitchRow title={t("showThermals")} value={showThermals} onChange={setShowThermals} />
-        </Card>
+        <SwitchRow title={t("warnInOpenAir")} value={warnInOpenAir} onChange={setWarnInOpenAir} />
+        <SwitchRow title={t("showThermals")} value={showThermals} onChange={setShowThermals} />
       </Section>
       {pasting && (
         <PasteSheet

@@ -1,5 +1,4 @@
 import { InputError } from "@packages/domain/errors/inputError";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { connectionFault } from "@/api/connectionFault";
@@ -8,12 +7,8 @@ import type { ImportResult } from "@/repositories/hazardFileRepository";
 import type { FileOutcome } from "@/repositories/operatorFiles";
 import { airspaceIds } from "@/testIds/maps";
 import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { Sheet } from "../common/Sheet";
-import { Text } from "../common/Text";
 
 const MAX_LISTED = 100;
-const MAX_NOTICE_LENGTH = 2000;
 const REFUSALS = new Map<string, "tooLarge" | "notText" | "noColumns" | "damagedFile">([
   ["tooLarge", "tooLarge"],
   ["tooManyPoints", "tooLarge"],
@@ -31,15 +26,13 @@ function Refusal({ name, error }: { name: string; error: unknown }) {
   return <Banner tone="danger" title={name} text={text} testID={airspaceIds.report} />;
 }
 
-function Result({ name, entries, skipped, withoutEffect }: ImportResult & { name: string }) {
+function Result({ name, entries, skipped }: ImportResult & { name: string }) {
   const { t } = useTranslation("airspace");
-  const [reading, setReading] = useState(false);
   const lines = skipped
     .slice(0, MAX_LISTED)
     .map((bad) =>
       joined(t("skippedLine", { line: bad.line }), bad.name, t(`reason.${bad.reason}`)),
     );
-  const unusedTitle = t("withoutEffect", { total: withoutEffect.length });
   return (
     <Banner
       tone={skipped.length > 0 ? "warning" : "good"}
@@ -50,26 +43,7 @@ function Result({ name, entries, skipped, withoutEffect }: ImportResult & { name
           : undefined
       }
       testID={airspaceIds.report}
-    >
-      {withoutEffect.length > 0 && (
-        <Button
-          variant="secondary"
-          label={unusedTitle}
-          testID={airspaceIds.withoutEffect}
-          onPress={() => setReading(true)}
-        />
-      )}
-      {reading && (
-        <Sheet title={unusedTitle} onClose={() => setReading(false)}>
-          {withoutEffect.slice(0, MAX_LISTED).map(({ id, fir, schedule, text }) => (
-            <Text key={id + schedule + text} className="text-sm">
-              <Text variant="strong">{`${joined(fir, id, schedule)}\n`}</Text>
-              {text.slice(0, MAX_NOTICE_LENGTH).replace(/\s+/g, " ")}
-            </Text>
-          ))}
-        </Sheet>
-      )}
-    </Banner>
+    />
   );
 }
 

@@ -75,12 +75,14 @@ export function ZoneRow({ zone, distanceM, now, briefed }: Props) {
           </Text>
         ))}
       {open && (
-        <SwitchRow
-          title={t("silenceFor")}
-          value={silent}
-          testID={airspaceIds.silence}
-          onChange={(value) => dispatch(zoneSilenced({ id: zone.id, silent: value }))}
-        />
+        <View className="px-3 pb-3">
+          <SwitchRow
+            title={t("silenceFor")}
+            value={silent}
+            testID={airspaceIds.silence}
+            onChange={(value) => dispatch(zoneSilenced({ id: zone.id, silent: value }))}
+          />
+        </View>
       )}
     </Card>
   );
