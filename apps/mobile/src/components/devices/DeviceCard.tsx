@@ -65,16 +65,10 @@ export function DeviceCard({ device, onPrefer, onForget }: Props) {
         )}
       </View>
       {device.type === "glasses" && <GlassesChoices />}
-      <View className="flex-row gap-3">
-        <DeleteButton
-          className="flex-1"
-          label={t("forget")}
-          onDelete={onForget}
-          testID={devicesIds.forget}
-        />
+      <View className="flex-row flex-wrap justify-end gap-3">
+        <DeleteButton label={t("forget")} onDelete={onForget} testID={devicesIds.forget} />
         {onPrefer && (
           <Button
-            className="flex-1"
             variant="secondary"
             label={t("prefer")}
             onPress={onPrefer}
