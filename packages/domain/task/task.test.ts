@@ -110,6 +110,16 @@ describe("reading", () => {
     expect(readBoards(cup.replaceAll(",", ";"))).toEqual(readBoards(cup));
   });
 
+  test("a code or a link is found among the words of a message", () => {
+    const code = `XCTSK:${file({ site: "https://example.org/" })}`;
+    const { text } = resolveTaskLink(`Task 3 🪂\n${code}\nFly safely!`);
+    expect(read(text)).toEqual(read(code));
+    expect(refusal(() => read(`Task 3 ${code.slice(0, -5)}`))?.code).toBe("damaged");
+    expect(resolveTaskLink("Task 3 (https://example.org/day3.xctsk). Fly safely!")).toEqual({
+      url: "https://example.org/day3.xctsk",
+    });
+  });
+
   test("links", () => {
     const url = "https://tools.xcontest.org/api/xctsk/load/bevo";
     const text = 'XCTSK:{"t":[]}';

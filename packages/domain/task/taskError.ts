@@ -4,12 +4,12 @@ export const MAX_TASK_BYTES = 2_000_000;
 
 const MESSAGES = {
   tooLarge: "This is too large for a task or a list of boards.",
-  notTask: "This is no XCTrack task: expected its JSON, an XCTSK: code or an XCTSKZ: code.",
+  notTask: "This is not an XCTrack task: expected its JSON, an XCTSK: code or an XCTSKZ: code.",
   damaged: "The task is cut short or damaged.",
   badValue: "The task has a missing or wrong value at {field}.",
   turnpointCount: "A task needs 2 to {max} turnpoints; this has {found}.",
   sector: "Turnpoint {name} is a sector or a line, and only cylinders can be flown.",
-  notBoards: "This is no list of boards: expected XCTrack waypoints or a CUP file.",
+  notBoards: "This is not a list of boards: expected XCTrack waypoints or a CUP file.",
   badBoard: "Line {line} has no name or no valid position.",
   noBoardMatches: "None of these {found} waypoints is named like a turnpoint of the task.",
 };

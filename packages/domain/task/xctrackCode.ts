@@ -6,10 +6,20 @@ import { MAX_TASK_BYTES, taskError } from "./taskError";
 
 /** Several times what a QR code holds. Deflate grows at most a thousandfold. */
 export const MAX_COMPRESSED_LENGTH = 20_000;
-const PREFIX = /^XCTSK(Z?):/i;
+const PREFIX = /XCTSK(Z?):/i;
+const BARE_JSON = /^\s*\{/;
 
 export function isXctrackText(text: string): boolean {
-  return /^\s*(XCTSKZ?:|\{)/i.test(text);
+  return BARE_JSON.test(text) || PREFIX.test(text);
+}
+
+/** A code copied from a chat has the message's other words around it. */
+function bodyOf(text: string): { body: string; compressed: boolean } {
+  const prefix = BARE_JSON.test(text) ? null : PREFIX.exec(text);
+  if (!prefix) return { body: text.trim(), compressed: false };
+  const rest = text.slice(prefix.index + prefix[0].length).trim();
+  if (prefix[1]) return { body: rest, compressed: true };
+  return { body: rest.slice(0, rest.lastIndexOf("}") + 1), compressed: false };
 }
 
 function unlessDamaged<Value>(read: () => Value): Value {
@@ -24,8 +34,7 @@ function unlessDamaged<Value>(read: () => Value): Value {
 export function unwrapXctrack(text: string): unknown {
   if (text.length > MAX_TASK_BYTES) throw taskError("tooLarge");
   if (!isXctrackText(text)) throw taskError("notTask");
-  const compressed = Boolean(PREFIX.exec(text.trim())?.[1]);
-  const body = text.trim().replace(PREFIX, "");
+  const { body, compressed } = bodyOf(text);
   if (compressed && body.length > MAX_COMPRESSED_LENGTH) throw taskError("tooLarge");
   const json = compressed
     ? unlessDamaged(() => new TextDecoder().decode(unzlibSync(toUint8Array(body))))
