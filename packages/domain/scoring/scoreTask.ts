@@ -31,6 +31,12 @@ function entryOf(performance: Performance, fieldSec: number): Entry {
   };
 }
 
+/** On a day worth nothing all totals are equal, and the list still shows who did best. */
+function bestFirst(a: Omit<Result, "rank">, b: Omit<Result, "rank">): number {
+  const timeOf = ({ timeSec }: typeof a) => timeSec ?? Number.MAX_SAFE_INTEGER;
+  return b.points.total - a.points.total || b.distanceKm - a.distanceKm || timeOf(a) - timeOf(b);
+}
+
 /** The result list of a race or a hike-and-fly task, best first. Each pilot keeps their own fields. */
 export function scoreTask<Pilot extends { performance: Performance }>(
   task: Pick<Task, "type">,
@@ -55,7 +61,7 @@ export function scoreTask<Pilot extends { performance: Performance }>(
         points: pointsOf(entry),
       };
     })
-    .sort((a, b) => b.points.total - a.points.total || b.distanceKm - a.distanceKm);
+    .sort(bestFirst);
   const rankOf = (total: number) => 1 + scored.findIndex(({ points }) => points.total === total);
   return { quality, results: scored.map((each) => ({ ...each, rank: rankOf(each.points.total) })) };
 }

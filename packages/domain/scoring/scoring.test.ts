@@ -185,3 +185,14 @@ test("hike-and-fly scores the walk, and stops at a board that was not confirmed"
   expect(results.map(({ distanceKm }) => distanceKm.toFixed(1))).toEqual(["2.6", "2.3", "1.8"]);
   expect(results[0].points).toMatchObject({ leading: 0, total: expect.closeTo(1000, 0) });
 });
+
+test("on a day worth nothing, the faster pilot is still listed first", () => {
+  const task = makeTask();
+  const pilots = [36, 45].map((kmh) => ({
+    kmh,
+    performance: measurePerformance(task, track([east(650, kmh)]), { wing: "paraglider" }),
+  }));
+  const { quality, results } = scoreTask(task, pilots, { ...RULES, nominalTimeHours: 2 });
+  expect(quality).toBe(0);
+  expect(results.map(({ kmh }) => kmh)).toEqual([45, 36]);
+});
