@@ -24,8 +24,18 @@ test("check 5: a scanned task is previewed and saved to the Local list", async (
   await press(page, "tab.tasks", "tasks.import", "import.scan");
   await expect(page.getByTestId("task.turnpoint")).toHaveText([/Hill.*400/, /Mast.*2000/, /Field/]);
   await expect(page.getByText("11:00", { exact: true })).toBeVisible();
+  await expect(page.getByTestId("task.mapNumber")).toHaveCount(3);
   await press(page, "task.save");
   await expect(visible(page, "tasks.row")).toHaveText([/Hill – Field/]);
+});
+
+test("a task imported while choosing one is the task to fly", async ({ page }) => {
+  await openApp(page);
+  await press(page, "fly.hikefly", "task.active");
+  await page.getByRole("button", { name: "Import a task" }).click();
+  await press(page, "import.scan", "task.save");
+  await expect(visible(page, "task.active")).toContainText("Hill – Field");
+  await expect(page.getByTestId("hike.start")).toBeVisible();
 });
 
 test("a file or a link gives a preview, or the cause of its refusal", async ({ page }) => {

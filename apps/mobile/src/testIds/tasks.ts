@@ -13,6 +13,7 @@ export const taskIds = {
   delete: "task.delete",
   fly: "task.fly",
   map: "task.map",
+  mapNumber: "task.mapNumber",
   turnpoint: "task.turnpoint",
   active: "task.active",
   choice: "task.choice",
@@ -27,6 +28,8 @@ export const hikeIds = {
   resume: "hike.resume",
   start: "hike.start",
   turnpoint: "race.turnpoint",
+  next: "race.next",
+  resumeNow: "race.resume",
   confirm: "race.confirm",
   question: "course.question",
 };

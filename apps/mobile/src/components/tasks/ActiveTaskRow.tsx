@@ -59,7 +59,7 @@ export function ActiveTaskRow() {
             label={t("import.title")}
             onPress={() => {
               setChoosing(false);
-              navigation.navigate("TaskImport");
+              navigation.navigate("TaskImport", { toFly: true });
             }}
           />
         </Sheet>

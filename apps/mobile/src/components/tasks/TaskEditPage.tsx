@@ -21,6 +21,9 @@ import { textOfFile, textOfLink } from "./taskSources";
 import { useTaskForm } from "./useTaskForm";
 import { useTask } from "./useTasks";
 
+/** The number pads have no colon. */
+const TIME = { keyboardType: "numbers-and-punctuation" } as const;
+
 function TaskForm({ saved }: { saved: Task | null }) {
   const { t } = useTranslation(["tasks", "common"]);
   const format = useFormat();
@@ -43,8 +46,8 @@ function TaskForm({ saved }: { saved: Task | null }) {
         onChange={(choice) => form.setFieldValue("type", choice)}
         testID={taskIds.field("type")}
       />
-      <Field {...field("startTime")} label={t("gates")} hint={t("form.gatesHint")} />
-      <Field {...field("deadline")} label={t("deadline")} hint={t("form.timeHint")} />
+      <Field {...field("startTime")} {...TIME} label={t("gates")} hint={t("form.gatesHint")} />
+      <Field {...field("deadline")} {...TIME} label={t("deadline")} hint={t("form.timeHint")} />
       <Section title={t("role.goal")}>
         <Segmented
           choices={GOAL_KINDS}

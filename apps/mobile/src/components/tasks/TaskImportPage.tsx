@@ -8,6 +8,7 @@ import { Button } from "../common/Button";
 import { CancelOr } from "../common/CancelOr";
 import { Input } from "../common/Input";
 import { Page } from "../common/Page";
+import { Text } from "../common/Text";
 import { SourceRows } from "./SourceRows";
 import { TaskPreview } from "./TaskPreview";
 import { useTaskImport } from "./useTaskImport";
@@ -53,6 +54,9 @@ export function TaskImportPage() {
           onPress={() => pasted(link)}
         />
       </View>
+      <Text variant="caption" className="px-1">
+        {t("import.hint")}
+      </Text>
     </Page>
   );
 }

@@ -1,9 +1,6 @@
-import { boundsOf } from "@packages/domain/geo/bounds";
-import { outlinesOf } from "@packages/domain/task/outlines";
 import type { Task } from "@packages/domain/task/task";
 import { deadlineOf, gatesOf, taskOnDayOf } from "@packages/domain/task/taskDay";
 import { planOf } from "@packages/domain/task/taskPlan";
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,8 +11,7 @@ import { Row } from "../common/Row";
 import { Section } from "../common/Section";
 import { Stat } from "../common/Stat";
 import { Text } from "../common/Text";
-import { MapView } from "../map/MapView";
-import { TaskLayers } from "./TaskLayers";
+import { TaskMap } from "./TaskMap";
 import { useTaskWords } from "./useTaskWords";
 
 /** A map, the figures and the turnpoints, for a page that scrolls. */
@@ -23,8 +19,7 @@ export function TaskPreview({ task }: { task: Task }) {
   const { t } = useTranslation("tasks");
   const format = useFormat();
   const words = useTaskWords();
-  const { route, cumulativeM, distanceM, first } = planOf(task);
-  const bounds = useMemo(() => boundsOf(outlinesOf(task).flat()), [task]);
+  const { cumulativeM, distanceM } = planOf(task);
   const today = taskOnDayOf(task, Date.now());
   const gates = gatesOf(today).map((gate) => format.time(gate));
   const deadline = deadlineOf(today);
@@ -33,17 +28,15 @@ export function TaskPreview({ task }: { task: Task }) {
   return (
     <>
       <View className="gap-2">
-        <View className="h-56 overflow-hidden rounded-2xl border border-line">
-          {bounds && (
-            <MapView interactive={false} camera={{ bounds, padding: 16 }} testID={taskIds.map}>
-              <TaskLayers task={task} next={first} route={route} />
-            </MapView>
-          )}
-        </View>
+        <TaskMap task={task} />
         <View className="flex-row flex-wrap gap-2">
           <Stat label={t("distance")} value={value} unit={unit} />
-          <Stat label={t("role.start")} value={gates[0] ?? DASHES} />
-          <Stat label={t("deadline")} value={deadline === null ? DASHES : format.time(deadline)} />
+          <Stat className="basis-20" label={t("role.start")} value={gates[0] ?? DASHES} />
+          <Stat
+            className="basis-20"
+            label={t("deadline")}
+            value={deadline === null ? DASHES : format.time(deadline)}
+          />
         </View>
         {gates.length > 1 && <Row title={t("gates")} detail={gates.join(", ")} />}
       </View>
@@ -53,7 +46,7 @@ export function TaskPreview({ task }: { task: Task }) {
           .map(({ name, index }) => (
             <Row
               key={index}
-              title={name}
+              title={`${index + 1}. ${name}`}
               detail={words.turnpoint(task, index)}
               testID={taskIds.turnpoint}
               trailing={

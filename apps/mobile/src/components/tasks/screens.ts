@@ -8,8 +8,11 @@ import { TaskEditPage } from "./TaskEditPage";
 import { TaskImportPage } from "./TaskImportPage";
 
 export type TasksRoutes = Record<"Session" | "HikeStart" | "HikeRace" | "Polar", undefined> & {
-  /** `text` is anything that could be pasted, or the address of a file that opened the app. */
-  TaskImport: { text?: string } | undefined;
+  /**
+   * `text` is anything that could be pasted, or the address of a file that opened the app.
+   * With `toFly`, the pilot is choosing a task, and saving one chooses it.
+   */
+  TaskImport: { text?: string; toFly?: boolean } | undefined;
   TaskDetail: { id: string };
   TaskEdit: { id?: string } | undefined;
 };

@@ -30,9 +30,20 @@ test.each([
   [{ startTime: "13:00, soon" }, "startTime"],
   [{ deadline: "25:00" }, "deadline"],
   [{ goal: "elevated" }, "goalAlt"],
+  [{ goal: "elevated", goalAlt: "1.200" }, "goalAlt"],
   [{ name: " " }, "name"],
 ])("%j is refused at its field", (changes, field) => {
   expect(parse(changes).error?.issues[0].path).toEqual([field]);
+});
+
+test.each([
+  ["1,000", undefined],
+  ["12.500", undefined],
+  ["400,5", 400.5],
+  ["1000", 1000],
+])("a radius of %s is not read as a thousandth of itself", (radius, metres) => {
+  const turnpoints = valuesOf(task, format).turnpoints.map((each) => ({ ...each, radius }));
+  expect(parse({ turnpoints }).data?.turnpoints[0].radius).toBe(metres);
 });
 
 test("a board takes the place of the turnpoint with its name", () => {

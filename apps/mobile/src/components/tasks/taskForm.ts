@@ -10,12 +10,16 @@ import {
 } from "@packages/domain/task/taskDay";
 import { taskError } from "@packages/domain/task/taskError";
 import { MINUTE_MS } from "@packages/domain/time/durations";
+import type { Unit } from "@packages/domain/units/units";
 import dayjs from "dayjs";
 
 import type { Format } from "@/format/format";
 
 /** A longer list is a region's waypoints and not one race's boards. */
 const MOST_BOARDS_ADDED = 30;
+
+/** 1,500 or 1.500 metres: a thousands mark to the pilot, but a decimal mark to the parser. */
+export const hasThousandsMark = (typed: string) => /^[1-9]\d{0,2}[.,]\d{3}$/.test(typed.trim());
 
 /** The form has the task's own field names, so that the schema's issues find their fields. */
 export type TurnpointValues = Pick<Turnpoint, "kind" | "role"> &
@@ -58,7 +62,7 @@ export function valuesOf(saved: Task | null, format: Format): TaskValues {
     turnpoints: task?.turnpoints.map((turnpoint) => ({
       ...blankTurnpoint(turnpoint.role),
       ...placeValues(turnpoint, format),
-      radius: String(turnpoint.radius),
+      radius: String(Number(turnpoint.radius.toFixed(2))),
       kind: turnpoint.kind,
     })) ?? [blankTurnpoint("launch"), blankTurnpoint()],
   };
@@ -93,8 +97,10 @@ function timesOf(values: TaskValues, saved: Task | null) {
 
 export function parseValues(values: TaskValues, id: TaskId, saved: Task | null, format: Format) {
   const number = (typed: string) => format.parse(typed) ?? typed;
+  const length = (typed: string, unit?: Unit) =>
+    hasThousandsMark(typed) ? typed : (format.parse(typed, unit) ?? typed);
   const altitude = (typed: string) =>
-    typed.trim() === "" ? null : (format.parse(typed, format.units.altitude) ?? typed);
+    typed.trim() === "" ? null : length(typed, format.units.altitude);
   const task = {
     ...(saved ?? { version: 1, id, source: "local", anyDay: true, earthModel: "WGS84" }),
     ...timesOf(values, saved),
@@ -106,7 +112,7 @@ export function parseValues(values: TaskValues, id: TaskId, saved: Task | null, 
       name: turnpoint.name,
       lat: number(turnpoint.lat),
       lon: number(turnpoint.lon),
-      radius: number(turnpoint.radius),
+      radius: length(turnpoint.radius),
       altitude: altitude(turnpoint.altitude),
       kind: values.type === "hikefly" ? turnpoint.kind : "cylinder",
       role: turnpoint.role,

@@ -13,6 +13,7 @@ import { usePreference } from "@/hooks/usePreference";
 import { saveTask } from "@/repositories/taskRepository";
 import { activeTaskPreference } from "@/store/tasks/taskPreferences";
 import {
+  hasThousandsMark,
   parseValues,
   type TaskValues,
   type TurnpointValues,
@@ -38,6 +39,8 @@ export function useTaskForm(saved: Task | null) {
   function wording(issue: z.core.$ZodIssue): string {
     const rule: unknown = issue.code === "custom" && issue.params?.rule;
     if (isTaskRule(rule)) return t(`rule.${rule}`);
+    if (typeof issue.input === "string" && hasThousandsMark(issue.input))
+      return t("form.thousandsMark");
     return t(issue.input === "" ? "common:error.required" : "common:error.invalid");
   }
 

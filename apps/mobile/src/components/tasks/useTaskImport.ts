@@ -5,6 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
 
 import { useNotice } from "@/hooks/useNotice";
 import { useRouteParams } from "@/navigation/useRouteParams";
@@ -36,7 +37,8 @@ export function useTaskImport() {
   const { t } = useTranslation(["tasks", "common"]);
   const navigation = useNavigation();
   const notify = useNotice();
-  const opening = useRouteParams<"TaskImport">()?.text;
+  const dispatch = useDispatch();
+  const { text: opening, toFly } = useRouteParams<"TaskImport">() ?? {};
   const [state, setState] = useState<{ task?: Task; error?: string; busy?: boolean }>({});
   const newest = useRef<Promise<Task>>(null);
 
@@ -61,10 +63,13 @@ export function useTaskImport() {
     } catch {
       return notify(t("common:error.save"));
     }
-    notify(t("saved"), { label: t("activate"), action: activeTaskPreference.set(task.id) });
-    const cameFromHike = navigation.getState()?.routes.at(-2)?.name === "HikeStart";
-    if (cameFromHike) navigation.goBack();
-    else navigation.navigate("Home", { screen: "tasks" }, { pop: true });
+    const choice = activeTaskPreference.set(task.id);
+    if (toFly && navigation.canGoBack()) {
+      dispatch(choice);
+      return navigation.goBack();
+    }
+    notify(t("saved"), { label: t("activate"), action: choice });
+    navigation.navigate("Home", { screen: "tasks" }, { pop: true });
   }
 
   return {
