@@ -49,8 +49,9 @@ async function chooseTwoBoards(page) {
   await press(page, "task.save", "tasks.row", "task.fly");
 }
 
-async function startDay(page) {
-  await press(page, "fly.hikefly");
+async function startDay(page, ...switches) {
+  await press(page, "fly.hikefly", ...switches);
+  await expect(page.getByTestId("hike.start")).toHaveText("Checks left: 5");
   await expect(page.getByTestId("hike.start")).toBeDisabled();
   const checks = ["gear", "weather", "battery", "kit", "contact"];
   await press(page, ...checks.map((name) => `hike.check.${name}`), "hike.start");
@@ -62,14 +63,33 @@ test("check 12: a sign turnpoint counts once its board is confirmed", async ({ p
   await startDay(page);
   const hut = page.getByTestId("race.turnpoint").first();
   await expect(page.getByTestId("race.confirm")).toBeDisabled();
-  await sendFixes(page, track([stand(3), fly(100), stand(40)]));
+  const fixes = track([stand(3), fly(100), stand(60)]);
+  await sendFixes(page, fixes.slice(0, -20));
   await expect(hut).toContainText("Landed, not signed");
   await press(page, "race.confirm");
   await expect(hut).toContainText("Achieved");
+  await sendFixes(page, fixes.slice(-20));
+  await expect(page.getByTestId("race.next")).toContainText(/Pass.*2\.7.km N/);
 
   await press(page, "page.back", "cockpit.menu", "menu.end", "upload.skip", "tab.fly");
   await startDay(page);
   await expect(hut).toContainText("Achieved");
+  await expect(page.getByTestId("race.resume")).toHaveCount(0);
+});
+
+test("a course that was started afresh can be resumed on the race screen", async ({ page }) => {
+  await chooseTwoBoards(page);
+  await startDay(page);
+  await sendFixes(page, track([stand(3), fly(100), stand(40)]));
+  const next = page.getByTestId("race.next");
+  await expect(next).toContainText("Landed, not signed");
+  await press(page, "race.confirm", "page.back", "cockpit.menu", "menu.end", "upload.skip");
+  await press(page, "tab.fly");
+  await startDay(page, "hike.resume");
+  await expect(next).toContainText("Hut");
+  await press(page, "race.resume");
+  await expect(next).toContainText("Pass");
+  await expect(page.getByTestId("race.resume")).toHaveCount(0);
 });
 
 test("a hike's alarm sounds again when its recording is reopened, and its boards are uploaded", async ({

@@ -14,6 +14,8 @@ import { Section } from "../common/Section";
 import { Stat } from "../common/Stat";
 import { OpenQuestion } from "../session/OpenQuestion";
 import { ActiveTaskRow } from "../tasks/ActiveTaskRow";
+import { NextTurnpoint } from "./NextTurnpoint";
+import { ResumeCourse } from "./ResumeCourse";
 import { useHikeRace } from "./useHikeRace";
 
 export function HikeRacePage() {
@@ -38,13 +40,19 @@ export function HikeRacePage() {
       }
     >
       {question && <OpenQuestion question={question} />}
-      {late && <Banner tone="warning" title={t("tasks:late")} text={t("tasks:lateHint")} />}
+      {late && !race.lateOnCard && (
+        <Banner tone="warning" title={t("tasks:late")} text={t("tasks:lateHint")} />
+      )}
       {turnpoints ? (
         <>
-          <View className="flex-row flex-wrap gap-2">
-            <Stat label={t("tasks:role.goal")} value={race.remaining} />
-            <Stat label={t("tasks:deadline")} value={race.deadline} />
+          <View className="gap-2">
+            {race.nextName && <NextTurnpoint name={race.nextName} step={race.step} />}
+            <View className="flex-row flex-wrap gap-2">
+              <Stat label={t("tasks:role.goal")} value={race.remaining} />
+              <Stat label={t("tasks:deadline")} value={race.deadline} />
+            </View>
           </View>
+          {task && <ResumeCourse task={task} next={next} />}
           <Section title={t("tasks:turnpoints")}>
             {turnpoints.map(({ index, name, detail }) => (
               <Row

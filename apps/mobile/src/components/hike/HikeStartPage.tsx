@@ -10,7 +10,8 @@ import { SAFETY_CHECKS, useHikeStart } from "./useHikeStart";
 
 export function HikeStartPage() {
   const { t } = useTranslation(["session", "tasks"]);
-  const { checked, check, lastAchieved, resume, setResume, ready, start } = useHikeStart();
+  const { checked, check, checksLeft, lastAchieved, resume, setResume, ready, start } =
+    useHikeStart();
 
   return (
     <Page
@@ -18,7 +19,7 @@ export function HikeStartPage() {
       footer={
         <Button
           large
-          label={t("start.go")}
+          label={checksLeft > 0 ? t("start.checksLeft", { number: checksLeft }) : t("start.go")}
           disabled={!ready}
           className="flex-1"
           testID={hikeIds.start}

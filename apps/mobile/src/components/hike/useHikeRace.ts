@@ -48,12 +48,17 @@ export function useHikeRace() {
     }, [cardShown, dispatch]),
   );
 
+  const lateOnCard = useAppSelector(({ alerts }) =>
+    alerts.raised.some(({ id }) => id === COURSE_ALERTS.deadline),
+  );
+  const step = signsNext ? t(`race.${signed ? "signed" : board}`) : null;
+
   function stateOf(index: number): string | null {
     const achievedT = reachedT?.[index];
     if (achievedT !== undefined) return t("race.achieved", { time: format.time(achievedT) });
     if (late) return t("race.missed");
     if (index !== next) return null;
-    return t(signsNext ? `race.${signed ? "signed" : board}` : "race.next");
+    return step ?? t("race.next");
   }
 
   const turnpoints = task?.turnpoints
@@ -68,6 +73,9 @@ export function useHikeRace() {
     ...race,
     turnpoints,
     signsNext,
+    step,
+    lateOnCard,
+    nextName: late ? undefined : task?.turnpoints[next]?.name,
     canConfirm: board !== "far" && !signed,
     confirm: () => dispatch(inputGiven({ kind: "board", index: next })),
     question: race.alerted ? questions.noMovement() : race.checkInDue && questions.checkInDue(),

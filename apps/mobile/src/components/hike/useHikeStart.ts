@@ -40,13 +40,15 @@ export function useHikeStart() {
     dispatch(armRequested({ kind: "hikefly", inputs }));
   }
 
+  const checksLeft = SAFETY_CHECKS.filter((name) => !checked[name]).length;
   return {
     checked,
+    checksLeft,
     check: (name: string, done: boolean) => setChecked({ ...checked, [name]: done }),
     lastAchieved: day?.course && day.task?.turnpoints[day.course.reachedT.length - 1]?.name,
     resume,
     setResume,
-    ready: day !== undefined && SAFETY_CHECKS.every((name) => checked[name]),
+    ready: day !== undefined && checksLeft === 0,
     start,
   };
 }
