@@ -11,10 +11,12 @@ export const competitionIds = {
   remove: "competition.remove",
   publish: "competition.publish",
   pickTask: "competition.pickTask",
+  confirmPublish: "competition.confirmPublish",
   task: "competition.task",
   results: "competition.results",
   result: "competition.result",
   trackless: "competition.trackless",
+  confirmTrackless: "competition.confirmTrackless",
   leave: "competition.leave",
 };
 
@@ -28,6 +30,7 @@ export const messengerIds = {
   showOnMap: "messenger.showOnMap",
   sentPlace: "messenger.sentPlace",
   driverCard: "messenger.driverCard",
+  driver: "messenger.driver",
   vehicle: "messenger.vehicle",
   seats: "messenger.seats",
   reopen: "messenger.reopen",

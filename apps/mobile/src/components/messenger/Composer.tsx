@@ -12,11 +12,9 @@ import { messengerIds as ids } from "@/testIds/competitions";
 import { Button } from "../common/Button";
 import { Input } from "../common/Input";
 import type { Membership } from "../competitions/memberPage";
+import { ComposerAction } from "./ComposerAction";
 import { DriverSheet, ReopenSheet } from "./PostSheets";
 import { useComposer } from "./useMessenger";
-
-/** Two to a row on a phone held upright, so that none is out of sight. */
-const ACTION = "shrink grow basis-36 px-2 py-1";
 
 export function Composer(membership: Membership) {
   const { competition, organiser, user } = membership;
@@ -28,41 +26,34 @@ export function Composer(membership: Membership) {
 
   return (
     <View className="flex-1 gap-2">
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-1">
         {organiser && (
-          <Button
-            variant={urgent ? "dangerSolid" : "secondary"}
+          <ComposerAction
+            on={urgent}
             icon={Siren}
             label={t("messenger.urgent")}
-            className={ACTION}
             testID={ids.urgent}
             onPress={() => composer.setUrgent(!urgent)}
           />
         )}
         {organiser && competition.tasks.length > 0 && (
-          <Button
-            variant="secondary"
+          <ComposerAction
             icon={TimerReset}
             label={t("messenger.reopen")}
-            className={ACTION}
             testID={ids.reopen}
             onPress={() => setSheet("reopen")}
           />
         )}
-        <Button
-          variant="secondary"
+        <ComposerAction
           icon={MapPin}
           label={t("messenger.sendLocation")}
           busy={composer.locating}
-          className={ACTION}
           testID={ids.location}
           onPress={composer.sendLocation}
         />
-        <Button
-          variant="secondary"
+        <ComposerAction
           icon={Car}
           label={t("messenger.driverCard")}
-          className={ACTION}
           testID={ids.driverCard}
           onPress={() => setSheet("driver")}
         />

@@ -45,7 +45,9 @@ function Messenger(membership: Membership) {
           onEndReached={showOlder}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="w-full max-w-2xl gap-2 self-center px-4 pb-2"
-          renderItem={({ item }) => <MessageCard entry={item} competition={competition} />}
+          renderItem={({ item }) => (
+            <MessageCard entry={item} competition={competition} readerId={membership.user.id} />
+          )}
         />
       )}
     </Page>

@@ -7,21 +7,23 @@ import { useAppSelector } from "@/store/hooks";
 import { competitionIds } from "@/testIds/competitions";
 import { Row } from "../common/Row";
 import { useCompetitions } from "../competitions/useCompetitions";
+import { useLastMessage } from "./useLastMessage";
 
 /** For the flight menu: opens the messenger of the task being flown, else of the newest competition. */
 export function MessengerRow({ onOpen }: { onOpen: () => void }) {
   const { t } = useTranslation("competitions");
   const navigation = useNavigation();
   const flown = useAppSelector((state) => state.recording.tracker.course.progress?.task);
-  const { data: all } = useCompetitions();
+  const { account, data: all } = useCompetitions();
   const competition =
     all?.find(({ tasks }) => flown && publishedAs(tasks, flown, Date.now())) ?? all?.[0];
+  const lastMessage = useLastMessage(account?.user.id, competition);
   if (!competition) return null;
   return (
     <Row
       icon={MessageSquare}
       title={t("messenger.title")}
-      detail={competition.name}
+      detail={lastMessage ?? competition.name}
       trailing={null}
       testID={competitionIds.messenger}
       onPress={() => {

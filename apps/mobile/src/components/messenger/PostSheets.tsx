@@ -11,6 +11,7 @@ import { CancelOr } from "../common/CancelOr";
 import { Field, validateWith } from "../common/Field";
 import { Segmented } from "../common/Segmented";
 import { Sheet } from "../common/Sheet";
+import { Text } from "../common/Text";
 import type { Post } from "./useMessenger";
 
 type Props = { post: Post; onClose: () => void };
@@ -57,7 +58,7 @@ export function DriverSheet({ name, post, onClose }: Props & { name: string }) {
 }
 
 export function ReopenSheet({ tasks, post, onClose }: Props & { tasks: Task[] }) {
-  const { t } = useTranslation(["competitions", "common"]);
+  const { t } = useTranslation(["competitions", "common", "tasks"]);
   const format = useFormat();
 
   function deadlineOf({ index, time }: { index: number; time: string }): number | null {
@@ -85,12 +86,22 @@ export function ReopenSheet({ tasks, post, onClose }: Props & { tasks: Task[] })
     },
   });
   const deadlineT = deadlineOf(form.values);
+  const present = tasks[form.values.index]?.deadline;
 
   return (
     <Sheet
       title={t("messenger.reopen")}
       footer={<Buttons onClose={onClose} onSend={form.submitForm} />}
     >
+      <Segmented
+        choices={[...tasks.keys()]}
+        value={form.values.index}
+        labelOf={(index) => tasks[index]?.name ?? ""}
+        onChange={(index) => form.setFieldValue("index", index)}
+      />
+      {present && (
+        <Text className="px-1 text-muted">{`${t("tasks:deadline")} · ${format.dateTime(Date.parse(present))}`}</Text>
+      )}
       <Field
         form={form}
         name="time"
@@ -98,12 +109,6 @@ export function ReopenSheet({ tasks, post, onClose }: Props & { tasks: Task[] })
         hint={deadlineT ? format.dateTime(deadlineT) : undefined}
         keyboardType="numbers-and-punctuation"
         testID={ids.deadline}
-      />
-      <Segmented
-        choices={[...tasks.keys()]}
-        value={form.values.index}
-        labelOf={(index) => tasks[index]?.name ?? ""}
-        onChange={(index) => form.setFieldValue("index", index)}
       />
     </Sheet>
   );

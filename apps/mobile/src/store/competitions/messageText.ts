@@ -32,6 +32,12 @@ export function messageText(draft: Draft, competition: Competition, format: Form
   return [payloadText(draft, competition, format), draft.body].filter(Boolean).join("\n");
 }
 
+/** One line of at most `length` letters. */
+export function glanceAt(text: string, length: number): string {
+  const letters = [...text.replace(/\s*\n\s*/g, " · ")];
+  return letters.slice(0, length).join("") + (letters.length > length ? "…" : "");
+}
+
 /** A pilot who has stopped moving is as urgent to the organisers as their alert is to pilots. */
 export function isAlarming(draft: Draft): boolean {
   return draft.urgent || (draft.kind === "location" && draft.payload.safety === "noMovement");

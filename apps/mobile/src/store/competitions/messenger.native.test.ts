@@ -152,6 +152,27 @@ afterEach(() => {
 const conversation = () => messageRepository.conversation(PILOT, competition.id, 100);
 
 describe("the messenger, with timers frozen", () => {
+  it("shows race direction's ordinary message in flight, with a chime and no card", async () => {
+    await record(2);
+    say({ body: "Nice climb here", byOrganiser: false });
+    await record(2);
+    expect(store.getState().alerts.notice).toBeNull();
+    say({ body: "Start moved to 13:15" });
+    await record(2);
+    expect(store.getState().alerts).toEqual({
+      notice: { text: "Start moved to 13:15" },
+      raised: [],
+    });
+    expect(sound.play.mock.calls).toEqual([["chime"]]);
+  });
+
+  it("names the pilot first in a safety report", async () => {
+    const payload = { ...ORIGIN, t: isoTime(NOON), safety: "noMovement" };
+    say({ kind: "location", payload, author: "Petra", byOrganiser: false });
+    await record(2);
+    expect(store.getState().alerts.raised[0].title).toMatch(/^Petra: No movement/);
+  });
+
   it("finds a dead link, backs off, and sounds a missed siren once", async () => {
     server.reachable = false;
     say({ body: "Task stopped", urgent: true });
