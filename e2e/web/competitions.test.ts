@@ -1,5 +1,10 @@
 import { glideUpload, registerPilot } from "@apps/backend/testing/testApi";
-import { createCompetition, textDraft, trackUpload } from "@apps/backend/testing/testCompetition";
+import {
+  createCompetition,
+  publishTask,
+  textDraft,
+  trackUpload,
+} from "@apps/backend/testing/testCompetition";
 import { makeTask, NOON, ORIGIN } from "@packages/domain/task/testing/tasks";
 import { scriptedTrack } from "@packages/domain/testing/scriptedTrack";
 import type { Page } from "@playwright/test";
@@ -80,8 +85,12 @@ test("check 11: an urgent message sounds the siren and shows a card in the pilot
   }
   expect(await sirens(pilot)).toHaveLength(2);
   await expect(shown(director, "alert.card")).toHaveCount(0);
-  await press(pilot, "cockpit.menu", "competition.messenger");
-  await expect(shown(pilot, "messenger.message")).toHaveCount(2);
+  await write(director, "Start moved to 13:15");
+  await expect(pilot.getByRole("status")).toHaveText("Start moved to 13:15");
+  await press(pilot, "cockpit.menu");
+  await expect(shown(pilot, "competition.messenger")).toContainText("Start moved to 13:15");
+  await press(pilot, "competition.messenger");
+  await expect(shown(pilot, "messenger.message")).toHaveCount(3);
   await context.close();
 });
 
@@ -121,6 +130,7 @@ test("a pilot reads tasks and results offline, and arranges a retrieve", async (
   await shown(page, "messenger.vehicle").fill("Blue van");
   await shown(page, "messenger.seats").fill("7");
   await press(page, "messenger.post", "messenger.location");
+  await expect(shown(page, "messenger.driver")).toHaveText(/Pilot A.*Blue van.*7.*Seats/);
   await director.call("POST", `${path}/messages`, textDraft("On my way"));
   await expect(shown(page, "messenger.message").filter({ hasText: "On my way" })).toBeVisible();
   await press(page, "messenger.showOnMap");
@@ -154,11 +164,18 @@ test("an organiser publishes a route from the guide as a task, corrects and reop
   await expect(page.getByRole("heading", { name: "Ridge run" })).toBeVisible();
   await press(page, "page.back", "page.back", "tasks.lists.competition", "competition.row");
   await press(page, "competition.publish", "competition.pickTask");
-  await press(page, "competition.task", "task.edit");
+  expect((await other.call("GET", path)).json.tasks).toEqual([]);
+  await press(page, "competition.confirmPublish", "competition.task", "task.edit");
   await shown(page, "form.name").fill("Long ridge");
   await press(page, "task.save");
   await expect(shown(page, "task.edit")).toBeVisible();
-  await press(page, "page.back", "competition.publish", "competition.pickTask");
+  await press(
+    page,
+    "page.back",
+    "competition.publish",
+    "competition.pickTask",
+    "competition.confirmPublish",
+  );
   await expect(shown(page, "competition.task")).toHaveText([/Long ridge/]);
 
   await press(page, "competition.members");
@@ -175,7 +192,31 @@ test("an organiser publishes a route from the guide as a task, corrects and reop
   await expect(shown(page, "messenger.message")).toContainText(
     /Organiser.*Long ridge is reopened until .* 18:30/,
   );
+  await page.setViewportSize({ width: 320, height: 568 });
+  const topOf = async (testId) => (await shown(page, testId).boundingBox()).y;
+  expect(await topOf("messenger.driverCard")).toBe(await topOf("messenger.urgent"));
   const { json } = await other.call("GET", path);
   expect(json.organiserIds).toContain(other.user.id);
   expect(Date.parse(json.tasks[0].deadline)).toBeGreaterThan(Date.now() - 60_000);
+});
+
+test("open results take in later uploads, and a pilot without a track is asked first", async ({
+  page,
+  baseURL,
+}) => {
+  await page.clock.install();
+  await openApp(page);
+  const director = await registerPilot(baseURL, "Director");
+  const { path } = await createCompetition(director, [await signInAsNew(page)]);
+  const { task, results } = await publishTask(director, path);
+  await press(page, "tab.tasks", "tasks.lists.competition", "competition.row");
+  await press(page, "competition.results", "competition.trackless");
+  expect(await results()).toEqual([]);
+  await press(page, "competition.confirmTrackless");
+  await expect(shown(page, "competition.result")).toHaveText([/Pilot A/]);
+
+  const fixes = scriptedTrack([{ sec: 650, kmh: 36 }], { start: ORIGIN, startT: NOON });
+  await director.call("POST", "/flights", trackUpload(fixes, { taskId: task.id }));
+  await page.clock.fastForward(30_000);
+  await expect(shown(page, "competition.result")).toHaveText([/Director/, /Pilot A/]);
 });

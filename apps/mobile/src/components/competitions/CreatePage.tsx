@@ -7,6 +7,7 @@ import { Button } from "../common/Button";
 import { Field } from "../common/Field";
 import { Page } from "../common/Page";
 import { Segmented } from "../common/Segmented";
+import { Text } from "../common/Text";
 import { SignInFirst } from "./SignInFirst";
 import { useCreateForm } from "./useEntryForms";
 
@@ -36,6 +37,9 @@ export function CreatePage() {
             label={t("minimumDistance", { unit })}
           />
           <Field {...figure} name="rules.nominalTimeHours" label={t("nominalTime")} />
+          <Text variant="caption" className="px-1">
+            {t("nominalHint")}
+          </Text>
           <FaultBanner fault={fault} />
           <Button label={t("create")} busy={busy} onPress={form.submitForm} testID={ids.submit} />
         </>

@@ -17,6 +17,7 @@ export function GuideList() {
           key={list}
           icon={icon}
           title={t(`guide.${list}`)}
+          detail={t(`guide.about.${list}`)}
           testID={guideIds.list(list)}
           onPress={() => navigation.navigate("Guide", { list })}
         />

@@ -1,7 +1,11 @@
 import { Row, type RowProps } from "../common/Row";
 import { Text } from "../common/Text";
 
-type Props = Pick<RowProps, "detail" | "testID"> & { rank?: number; pilot: string; figure: string };
+type Props = Pick<RowProps, "detail" | "className" | "testID"> & {
+  rank?: number;
+  pilot: string;
+  figure: string;
+};
 
 export function RankRow({ rank, pilot, figure, ...row }: Props) {
   return (

@@ -5,9 +5,9 @@ import { View } from "react-native";
 
 import { useFormat } from "@/hooks/useFormat";
 import { competitionIds as ids } from "@/testIds/competitions";
+import { cn } from "@/theme/cn";
 import { FaultBanner } from "../account/FaultBanner";
 import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
 import { DeleteButton } from "../common/DeleteButton";
 import { EmptyState } from "../common/EmptyState";
 import { Page } from "../common/Page";
@@ -15,10 +15,14 @@ import { Pending } from "../common/Pending";
 import { Text } from "../common/Text";
 import { type Membership, memberPage } from "./memberPage";
 import { RankRow } from "./RankRow";
+import { TracklessButton } from "./TracklessButton";
 import { useResults } from "./useResults";
 
+/** Below this the points look like a fault, and the page says what lowers them. */
+const LOW_QUALITY = 0.5;
+
 function Results(membership: Membership) {
-  const { t } = useTranslation(["competitions", "common"]);
+  const { t } = useTranslation(["competitions", "common", "tasks"]);
   const format = useFormat();
   const { task, loaded, busy, fault, markTrackless, withdraw } = useResults(membership);
   const { results, quality = 0, judging = 0 } = loaded.data ?? {};
@@ -41,29 +45,25 @@ function Results(membership: Membership) {
             detail={[
               format.distance(distanceKm * 1000).text,
               timeSec !== null && format.duration(timeSec * SECOND_MS, true),
-              inGoal && t("results.goal"),
+              inGoal ? t("results.goal") : timeSec !== null && t("tasks:role.ess"),
               late && t("results.late"),
             ]
               .filter(Boolean)
               .join(" · ")}
+            className={cn(pilotId === membership.user.id && "border-accent bg-accentSoft")}
             testID={ids.result}
           />
         ))}
         {results?.[0] && (
           <Text variant="caption" className="px-1">
             {t("results.quality", { points: format.number(1000 * quality) })}
+            {quality < LOW_QUALITY && ` ${t("nominalHint")}`}
           </Text>
         )}
       </View>
       <FaultBanner fault={fault} />
       {judging === 0 && results?.every(({ pilotId }) => pilotId !== membership.user.id) && (
-        <Button
-          variant="secondary"
-          label={t("results.trackless")}
-          disabled={busy}
-          onPress={markTrackless}
-          testID={ids.trackless}
-        />
+        <TracklessButton busy={busy} onEnter={markTrackless} />
       )}
       {membership.organiser && <DeleteButton label={t("withdraw")} onDelete={withdraw} />}
     </Page>

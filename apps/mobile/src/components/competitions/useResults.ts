@@ -10,6 +10,7 @@ import { useRouteParams } from "@/navigation/useRouteParams";
 import { resultRepository } from "@/repositories/resultRepository";
 import type { Membership } from "./memberPage";
 import { refresh } from "./useCompetitionPage";
+import { useRefresh } from "./useRefresh";
 
 export function useResults(membership: Membership) {
   const { id, tasks } = membership.competition;
@@ -37,6 +38,7 @@ export function useResults(membership: Membership) {
   useEffect(() => {
     if (data?.judging && !data.offline) reload();
   }, [data, reload]);
+  useRefresh(reload);
 
   const task = tasks.find((each) => each.id === taskId);
   return {

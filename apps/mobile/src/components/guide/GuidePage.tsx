@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useRouteParams } from "@/navigation/useRouteParams";
 import { Page } from "../common/Page";
+import { Text } from "../common/Text";
 import { Challenges, Feed, Leagues, Records } from "./Rankings";
 import { Routes } from "./Routes";
 
@@ -24,6 +25,9 @@ export function GuidePage() {
   const { list, Content } = GUIDE_LISTS.find((each) => each.list === wanted) ?? GUIDE_LISTS[0];
   return (
     <Page title={t(`guide.${list}`)}>
+      <Text variant="caption" className="-mb-2 px-1">
+        {t(`guide.about.${list}`)}
+      </Text>
       <Content />
     </Page>
   );

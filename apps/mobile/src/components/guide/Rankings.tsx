@@ -1,10 +1,9 @@
 import { FLIGHT_CLASSES, type FlightClass, LEAGUES, seasonOf } from "@packages/domain/guide/guide";
-import { SECOND_MS } from "@packages/domain/time/durations";
 import type { ServerFlight } from "@packages/types/flight";
 import { challengePageSchema, flightPageSchema, leaguePageSchema } from "@packages/types/guide";
 import { useNavigation } from "@react-navigation/native";
 import Radio from "lucide-react-native/icons/radio";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "@/hooks/useFormat";
@@ -13,11 +12,9 @@ import { Badge } from "../common/Badge";
 import { Row } from "../common/Row";
 import { Segmented } from "../common/Segmented";
 import { RankRow } from "../competitions/RankRow";
-import { usePolling } from "../live/usePolling";
+import { useRefresh } from "../competitions/useRefresh";
 import { PagedRows } from "./PagedRows";
 import { useGuideList } from "./useGuideList";
-
-const FEED_EVERY_MS = 30 * SECOND_MS;
 
 function FlightRow({ flight, rank }: { flight: ServerFlight; rank?: number }) {
   const format = useFormat();
@@ -36,12 +33,14 @@ function FlightRow({ flight, rank }: { flight: ServerFlight; rank?: number }) {
 export function Challenges() {
   const { t } = useTranslation("competitions");
   const format = useFormat();
+  // Challenges are set in whole kilometres.
+  const decimals = format.units.distance === "km" ? 0 : 1;
   return (
     <PagedRows
       listing={useGuideList("challenges", challengePageSchema)}
       rowOf={({ flightClass, distanceKm, pilots, completed }) => (
         <Row
-          title={`${t(`guide.class.${flightClass ?? "flight"}`)} · ${format.distance(distanceKm * 1000).text}`}
+          title={`${t(`guide.class.${flightClass ?? "flight"}`)} · ${format.distance(distanceKm * 1000, { decimals }).text}`}
           detail={t("guide.pilots", { number: pilots })}
           trailing={completed && <Badge accent label={t("guide.completed")} />}
           testID={ids.row}
@@ -110,11 +109,7 @@ export function Feed() {
   const { t } = useTranslation("competitions");
   const navigation = useNavigation();
   const listing = useGuideList("feed", flightPageSchema);
-  const { reload } = listing;
-  usePolling(
-    useCallback(async () => reload(), [reload]),
-    FEED_EVERY_MS,
-  );
+  useRefresh(listing.reload);
   return (
     <>
       <Row

@@ -10,6 +10,7 @@ import { selectAccount } from "@/store/live/account";
 import { guideIds as ids } from "@/testIds/competitions";
 import { FaultBanner } from "../account/FaultBanner";
 import { Button } from "../common/Button";
+import { Card } from "../common/Card";
 import { DeleteButton } from "../common/DeleteButton";
 import { Row } from "../common/Row";
 import { PublishSheet } from "../competitions/PublishSheet";
@@ -38,8 +39,9 @@ export function Routes() {
         listing={listing}
         emptyTitle={t("guide.noRoutes")}
         rowOf={({ task, author, own }) => (
-          <>
+          <Card className="p-0">
             <Row
+              className="border-0"
               title={task.name}
               detail={author}
               testID={ids.row}
@@ -48,13 +50,13 @@ export function Routes() {
             {own && (
               <DeleteButton
                 key={task.id}
-                className="mb-2 self-end"
+                className="mx-4 mb-3"
                 onDelete={() =>
                   run(() => api.delete(`/guide/routes/${task.id}`).then(listing.reload))
                 }
               />
             )}
-          </>
+          </Card>
         )}
       />
       {publishing && (
