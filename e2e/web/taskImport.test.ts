@@ -31,7 +31,10 @@ test("check 5: a scanned task is previewed and saved to the Local list", async (
 
 test("a task imported while choosing one is the task to fly", async ({ page }) => {
   await openApp(page);
-  await press(page, "fly.hikefly", "task.active");
+  await press(page, "fly.hikefly");
+  // The Fly tab has a task row too.
+  await page.getByTestId("hike.start").waitFor();
+  await press(page, "task.active");
   await page.getByRole("button", { name: "Import a task" }).click();
   await press(page, "import.scan", "task.save");
   await expect(visible(page, "task.active")).toContainText("Hill – Field");
