@@ -89,7 +89,7 @@ export function SideViewTile() {
   const drawn = typeof view === "object";
   const name = t("tile.sideView.name");
   return (
-    <TileFrame label={drawn ? `${name} · ${format.distance(SIDE_VIEW_M).text}` : name}>
+    <TileFrame fullWidth label={drawn ? `${name} · ${format.distance(SIDE_VIEW_M).text}` : name}>
       {drawn && <Profile {...view} />}
       {view === "noTerrain" && <TileMessage text={t("airspace:noTerrain")} />}
       {view === "noFix" && <TileMessage text={t("airspace:noPosition")} />}

@@ -7,7 +7,7 @@ import Satellite from "lucide-react-native/icons/satellite";
 import { type ReactNode, useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useFormat } from "@/hooks/useFormat";
 import { useLoaded } from "@/hooks/useLoaded";
@@ -24,16 +24,21 @@ import { FinalGlideBanner } from "../tasks/FinalGlideBanner";
 
 const LOW_BATTERY = 0.2;
 const FULL_BATTERY = 0.8;
+/** Narrower, a status that is no cause for alarm shows only its icon. */
+const ROOMY_FROM_WIDTH = 360;
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2, tabular: true };
 
 function Status(props: { icon: LucideIcon; text: string; alarming: boolean; testID?: string }) {
   const colors = useColors();
+  const roomy = useWindowDimensions().width >= ROOMY_FROM_WIDTH;
   return (
     <View testID={props.testID} className="flex-row items-center gap-1">
       <props.icon size={16} color={props.alarming ? colors.danger : colors.ink} />
-      <Text {...ONE_LINE} className={cn("text-sm", props.alarming && "font-bold text-danger")}>
-        {props.text}
-      </Text>
+      {(roomy || props.alarming) && (
+        <Text {...ONE_LINE} className={cn("text-sm", props.alarming && "font-bold text-danger")}>
+          {props.text}
+        </Text>
+      )}
     </View>
   );
 }
@@ -116,7 +121,7 @@ export function CockpitStatusBar({ middle }: { middle?: ReactNode }) {
       <LiveStatus />
       <Battery />
       <ErrorBoundary fallback={null}>
-        <FinalGlideBanner />
+        <FinalGlideBanner hasRoom={Boolean(middle)} />
       </ErrorBoundary>
     </View>
   );

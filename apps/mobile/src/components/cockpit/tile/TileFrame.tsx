@@ -33,6 +33,8 @@ type TileFrameProps = {
   tone?: keyof typeof TILE_TONES;
   /** The content fills the whole card, with the label over it: for a drawing. */
   bleed?: boolean;
+  /** The content needs the whole width, so the label stays above it unless the tile is a strip. */
+  fullWidth?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 };
@@ -44,8 +46,8 @@ export function TileFrame(props: TileFrameProps) {
   const padX = width < 100 ? 6 : 10;
   const padY = height < FOOTER_FROM_HEIGHT ? 2 : 5;
   const inner = { width: width - 2 * (BORDER + padX), height: height - 2 * (BORDER + padY) };
-  const aspect = height < BESIDE_BELOW_HEIGHT ? 2.5 : BESIDE_FROM_ASPECT;
-  const beside = !bleed && width > aspect * height;
+  const isStrip = height < BESIDE_BELOW_HEIGHT && width > 2.5 * height;
+  const beside = !bleed && (isStrip || (!props.fullWidth && width > BESIDE_FROM_ASPECT * height));
   const ownLine = beside || height >= (props.footerFromHeight ?? FOOTER_FROM_HEIGHT);
   const heading = footer && !ownLine && width > 150 ? `${label} · ${footer}` : label;
   const lines = footer && ownLine ? 2 : 1;
