@@ -27,7 +27,7 @@ export function DeleteButton({ label, onDelete, ...props }: Props) {
       {...props}
       icon={Trash}
       variant={confirming ? "dangerSolid" : "danger"}
-      label={confirming ? t("confirmDelete") : (label ?? t("delete"))}
+      label={confirming ? t("pressAgain") : (label ?? t("delete"))}
       onPress={() => {
         setConfirming(!confirming);
         if (confirming) onDelete();
