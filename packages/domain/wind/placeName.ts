@@ -15,7 +15,7 @@ export function placeName(name: string): string {
   const lower = name.toLowerCase();
   return lower.replace(WORD, (word, at: number) => {
     if (ROMAN_NUMERAL.test(word)) return word.toUpperCase();
-    const inner = !OPENING.test(lower.slice(0, at)) && at + word.length < lower.length;
+    const inner = !OPENING.test(lower.substring(at - 2, at)) && at + word.length < lower.length;
     return inner && PARTICLES.has(word) ? word : word.charAt(0).toUpperCase() + word.slice(1);
   });
 }
