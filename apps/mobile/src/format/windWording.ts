@@ -12,11 +12,6 @@ export function windSpeed(format: Format, kmh: number | null, unit?: Unit) {
   return format.speed(kmh === null ? null : fromUnit(kmh, "kmh"), { unit });
 }
 
-/** The parts that are there, as one line. */
-export function joined(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
-}
-
 function directionWording(format: Format, reading: WindReading): string | null {
   if (isCalm(reading)) return i18n.t("wind:calm");
   if (reading.dirDeg === null) return null;

@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { joined } from "@/format/windWording";
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
 import { useLoaded } from "@/hooks/useLoaded";
 import { useNow } from "@/hooks/useNow";

@@ -2,7 +2,7 @@ import { InputError } from "@packages/domain/errors/inputError";
 import { useTranslation } from "react-i18next";
 
 import { connectionFault } from "@/api/connectionFault";
-import { joined } from "@/format/windWording";
+import { joined } from "@/format/joined";
 import type { ImportResult } from "@/repositories/hazardFileRepository";
 import type { FileOutcome } from "@/repositories/operatorFiles";
 import { airspaceIds } from "@/testIds/maps";

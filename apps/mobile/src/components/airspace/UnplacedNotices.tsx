@@ -2,7 +2,7 @@ import type { Notice } from "@packages/domain/airspace/readNotices";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { joined } from "@/format/windWording";
+import { joined } from "@/format/joined";
 import { useLoaded } from "@/hooks/useLoaded";
 import { HAZARD_FILES, hazardFileRepository } from "@/repositories/hazardFileRepository";
 import { airspaceIds } from "@/testIds/maps";

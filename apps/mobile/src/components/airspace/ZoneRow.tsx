@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { gapMeasure, limitText } from "@/format/airspaceWords";
-import { joined } from "@/format/windWording";
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
 import { usePreference } from "@/hooks/usePreference";
 import { silencedZonesPreference, zoneColoringPreference } from "@/store/maps/mapsPreferences";

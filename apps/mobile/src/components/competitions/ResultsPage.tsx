@@ -3,6 +3,7 @@ import ListOrdered from "lucide-react-native/icons/list-ordered";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
 import { competitionIds as ids } from "@/testIds/competitions";
 import { cn } from "@/theme/cn";
@@ -42,14 +43,12 @@ function Results(membership: Membership) {
             rank={rank}
             pilot={pilot}
             figure={format.number(points.total, 1)}
-            detail={[
+            detail={joined(
               format.distance(distanceKm * 1000).text,
               timeSec !== null && format.duration(timeSec * SECOND_MS, true),
               inGoal ? t("results.goal") : timeSec !== null && t("tasks:role.ess"),
               late && t("results.late"),
-            ]
-              .filter(Boolean)
-              .join(" · ")}
+            )}
             className={cn(pilotId === membership.user.id && "border-accent bg-accentSoft")}
             testID={ids.result}
           />

@@ -4,6 +4,7 @@ import { SECOND_MS } from "@packages/domain/time/durations";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { useAppSelector } from "@/store/hooks";
@@ -36,13 +37,11 @@ export function DeviceCard({ device, onPrefer, onForget }: Props) {
         <View className="flex-1">
           <Text variant="strong">{device.name}</Text>
           <Text variant="caption">
-            {[
+            {joined(
               device.type && t(`type.${device.type}`),
               seenT && t("lastSeen", { age: format.age(now - seenT) }),
               status?.dropped && t("dropped", { lines: status.dropped }),
-            ]
-              .filter(Boolean)
-              .join(" · ")}
+            )}
           </Text>
         </View>
         <Badge

@@ -6,6 +6,7 @@ import Radio from "lucide-react-native/icons/radio";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
 import { guideIds as ids } from "@/testIds/competitions";
 import { Badge } from "../common/Badge";
@@ -23,7 +24,7 @@ function FlightRow({ flight, rank }: { flight: ServerFlight; rank?: number }) {
     <RankRow
       rank={rank}
       pilot={pilot}
-      detail={[format.date(Date.parse(startedAt)), title].filter(Boolean).join(" · ")}
+      detail={joined(format.date(Date.parse(startedAt)), title)}
       figure={format.distance(xc && xc.distanceKm * 1000).text}
       testID={ids.row}
     />

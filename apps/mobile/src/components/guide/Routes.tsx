@@ -12,9 +12,9 @@ import { FaultBanner } from "../account/FaultBanner";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { DeleteButton } from "../common/DeleteButton";
-import { Row } from "../common/Row";
 import { PublishSheet } from "../competitions/PublishSheet";
 import { useOpenTask } from "../competitions/useOpenTask";
+import { TaskRow } from "../tasks/TaskRow";
 import { PagedRows } from "./PagedRows";
 import { useGuideList } from "./useGuideList";
 
@@ -40,10 +40,10 @@ export function Routes() {
         emptyTitle={t("guide.noRoutes")}
         rowOf={({ task, author, own }) => (
           <Card className="p-0">
-            <Row
+            <TaskRow
               className="border-0"
-              title={task.name}
-              detail={author}
+              task={task}
+              author={author}
               testID={ids.row}
               onPress={() => openTask(task)}
             />

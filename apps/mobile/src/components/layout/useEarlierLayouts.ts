@@ -4,6 +4,7 @@ import { type KeptLayout, savesOf } from "@packages/domain/layout/history";
 import type { Layout } from "@packages/domain/layout/layout";
 import { useTranslation } from "react-i18next";
 
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
 import { useAppSelector } from "@/store/hooks";
 import { useNames } from "../cockpit/useNames";
@@ -61,7 +62,7 @@ export function useEarlierLayouts(): EarlierLayout[] {
       id,
       name,
       title: name ?? (keptAt === null ? t("earlier.builtIn") : titleOf(entry)),
-      detail: parts.filter(Boolean).join(" · "),
+      detail: joined(...parts),
       inUse: id === history.inUse.id,
       layout,
       changedPage: Math.max(0, changed),

@@ -7,6 +7,7 @@ import { Pressable, View } from "react-native";
 import { Badge } from "@/components/common/Badge";
 import { IconButton } from "@/components/common/IconButton";
 import { Text } from "@/components/common/Text";
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
 import { logbookIds } from "@/testIds/logbook";
 import { entryTitle } from "./entryTitle";
@@ -45,13 +46,13 @@ export const FlightRow = memo(function FlightRow({ entry, onOpen, onEdit }: Prop
             {entry.practice && <Badge label={t("practice")} />}
           </View>
           <Text variant="caption" numberOfLines={1}>
-            {[format.date(entry.startedAt), entry.glider].filter(Boolean).join(" · ")}
+            {joined(format.date(entry.startedAt), entry.glider)}
           </Text>
           {entry.recording ? (
             <Text className="font-semibold text-danger text-sm">{t("recording")}</Text>
           ) : (
             <Text tabular className="font-medium text-sm">
-              {results.filter(Boolean).join(" · ") || " "}
+              {joined(...results) || " "}
             </Text>
           )}
         </View>

@@ -14,7 +14,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDispatch } from "react-redux";
 
-import { joined } from "@/format/windWording";
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";
 import { usePreference } from "@/hooks/usePreference";

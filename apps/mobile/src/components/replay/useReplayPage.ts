@@ -7,6 +7,7 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { entryTitle } from "@/components/logbook/entryTitle";
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
 import { useLoaded } from "@/hooks/useLoaded";
 import { useNotice } from "@/hooks/useNotice";
@@ -78,12 +79,10 @@ export function useReplayPage() {
     loaded,
     markSegment,
     title: entry ? entryTitle(entry, format) : t("title"),
-    subtitle: [
+    subtitle: joined(
       date,
       flights.length > 1 && t("flights", { number: flights.length }),
       entry?.practice && t("practice"),
-    ]
-      .filter(Boolean)
-      .join(" · "),
+    ),
   };
 }

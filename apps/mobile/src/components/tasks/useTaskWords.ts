@@ -2,9 +2,8 @@ import type { Task } from "@packages/domain/task/task";
 import { deadlineOf, gatesOf, taskOnDayOf } from "@packages/domain/task/taskDay";
 import { useTranslation } from "react-i18next";
 
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
-
-const joined = (parts: (string | false | null)[]) => parts.filter(Boolean).join(" · ");
 
 export function useTaskWords() {
   const { t } = useTranslation("tasks");
@@ -18,7 +17,7 @@ export function useTaskWords() {
       const when = task.anyDay ? format.time : format.dateTime;
       const lastDay = task.anyDay ? null : deadlineOf(task);
       const time = gate === undefined ? lastDay !== null && format.date(lastDay) : when(gate);
-      return joined([t(`type.${task.type}`), time]);
+      return joined(t(`type.${task.type}`), time);
     },
 
     turnpoint(task: Task, index: number): string {
@@ -27,7 +26,7 @@ export function useTaskWords() {
       const { role, kind, radius, boardCode } = turnpoint;
       const isGoal = index === task.turnpoints.length - 1;
       const altitude = format.altitude(task.goalAlt).text;
-      return joined([
+      return joined(
         role !== "turn" && t(`role.${role}`),
         isGoal && t("role.goal"),
         isGoal && task.goal === "line"
@@ -36,7 +35,7 @@ export function useTaskWords() {
         isGoal && task.goalAlt !== null && t("atLeast", { altitude }),
         kind === "landSign" && t("kind.landSign"),
         kind === "landSign" && boardCode && t("board", { code: boardCode }),
-      ]);
+      );
     },
   };
 }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
 
-import { joined } from "@/format/windWording";
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
 import { windIds } from "@/testIds/wind";
 import { useColors } from "@/theme/theme";

@@ -4,7 +4,8 @@ import Check from "lucide-react-native/icons/check";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { joined, stationDistance, stationWording } from "@/format/windWording";
+import { joined } from "@/format/joined";
+import { stationDistance, stationWording } from "@/format/windWording";
 import { useFormat } from "@/hooks/useFormat";
 import { useAppSelector } from "@/store/hooks";
 import { favouritesPreference } from "@/store/wind/windPreferences";

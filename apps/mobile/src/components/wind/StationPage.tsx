@@ -2,7 +2,8 @@ import Star from "lucide-react-native/icons/star";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { joined, stationDistance, stationWording } from "@/format/windWording";
+import { joined } from "@/format/joined";
+import { stationDistance, stationWording } from "@/format/windWording";
 import { useFormat } from "@/hooks/useFormat";
 import { windIds } from "@/testIds/wind";
 import { cn } from "@/theme/cn";

@@ -3,7 +3,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
-import { joined } from "@/format/windWording";
+import { joined } from "@/format/joined";
 import { useFormat } from "@/hooks/useFormat";
 import { windIds } from "@/testIds/wind";
 import { Button } from "../common/Button";

@@ -4,7 +4,8 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { joined, windSpeed } from "@/format/windWording";
+import { joined } from "@/format/joined";
+import { windSpeed } from "@/format/windWording";
 import { useFormat } from "@/hooks/useFormat";
 import { windIds } from "@/testIds/wind";
 import { WIND_ARROW_COLOR, WIND_COLORS } from "@/theme/wind";

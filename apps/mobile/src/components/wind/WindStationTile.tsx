@@ -7,7 +7,8 @@ import { nearestStation } from "@packages/domain/wind/stationList";
 import { useTranslation } from "react-i18next";
 
 import { DASHES } from "@/format/format";
-import { joined, stationDistance, stationWording } from "@/format/windWording";
+import { joined } from "@/format/joined";
+import { stationDistance, stationWording } from "@/format/windWording";
 import { useFormat } from "@/hooks/useFormat";
 import { useInstrumentSource } from "@/instruments/source";
 import { useInstrument } from "@/instruments/useInstrument";

@@ -6,6 +6,7 @@ import { i18n } from "@packages/i18n/i18n";
 import { put, select, takeEvery } from "typed-redux-saga";
 
 import { type Format, formatFor } from "@/format/format";
+import { joined } from "@/format/joined";
 import { alertDismissed, alertRaised, noticeShown } from "../alerts/alertsSlice";
 import { unitsPreference } from "../preferences/appPreferences";
 import { pressureReceived, recordingClosed, sampleTracked } from "../recording/recordingSlice";
@@ -57,16 +58,14 @@ export function* feedBarometer() {
 }
 
 function describe({ bearingDeg, distanceM, aboveM }: ThreatMessage, format: Format): string {
-  return [
+  return joined(
     bearingDeg !== null && i18n.t("devices:oClock", { hour: clockHour(bearingDeg) }),
     distanceM !== null && format.altitude(distanceM).text,
     aboveM !== null &&
       i18n.t(aboveM < 0 ? "devices:below" : "devices:above", {
         height: format.altitude(Math.abs(aboveM)).text,
       }),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
 }
 
 /** FLARM's alarm is a card and a sound, at once when it rises and then at its level's pace. */

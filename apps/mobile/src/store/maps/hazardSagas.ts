@@ -10,7 +10,7 @@ import { changeChannel } from "@/db/changeChannel";
 import { announceChange } from "@/db/changes";
 import { encounterWords, gapMeasure } from "@/format/airspaceWords";
 import { type Format, formatFor } from "@/format/format";
-import { joined } from "@/format/windWording";
+import { joined } from "@/format/joined";
 import { FLIGHTS } from "@/repositories/flightRepository";
 import { loadHazardEnvironment } from "@/repositories/hazardEnvironment";
 import { HAZARD_FILES, hazardFileRepository } from "@/repositories/hazardFileRepository";

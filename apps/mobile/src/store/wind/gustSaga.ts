@@ -9,7 +9,8 @@ import { i18n } from "@packages/i18n/i18n";
 import { put, select, takeEvery } from "typed-redux-saga";
 
 import { formatFor } from "@/format/format";
-import { joined, stationDistance, stationWording, windSpeed } from "@/format/windWording";
+import { joined } from "@/format/joined";
+import { stationDistance, stationWording, windSpeed } from "@/format/windWording";
 import { alertDismissed, alertRaised } from "../alerts/alertsSlice";
 import { unitsPreference } from "../preferences/appPreferences";
 import { recordingClosed, sampleTracked } from "../recording/recordingSlice";
