@@ -48,12 +48,15 @@ function withNoisyHeights(fixes, metres) {
 }
 
 describe("a drive under 45 km/h", () => {
-  const roads = fc.record({
-    kmh: fc.integer({ min: 25, max: 44 }),
-    grade: fc.constantFrom(-0.1, -0.06, 0, 0.05, 0.1),
-    straightSec: fc.integer({ min: 30, max: 60 }),
-    bendDeg: fc.constantFrom(70, 110, 150),
-  });
+  const roads = fc
+    .record({
+      kmh: fc.integer({ min: 25, max: 44 }),
+      grade: fc.constantFrom(-0.1, -0.06, 0, 0.05, 0.1),
+      straightSec: fc.integer({ min: 30, max: 60 }),
+      bendDeg: fc.constantFrom(70, 110, 150),
+    })
+    // Hairpins on level ground are the beats of a pilot who soars a dune.
+    .filter(({ grade, bendDeg }) => grade !== 0 || bendDeg < 150);
   const phones = fc.record({ baro: fc.boolean(), reportsSpeed: fc.boolean() });
 
   it("stays out of the export, whether the pilot ends it parked or on arrival", () => {
@@ -65,6 +68,13 @@ describe("a drive under 45 km/h", () => {
       }),
       { numRuns: 40 },
     );
+  });
+
+  it("that cannot be told from soaring is kept as a flight, but does not go live", () => {
+    const beats = road({ kmh: 25, grade: 0, straightSec: 30, bendDeg: 150 });
+    const fixes = withNoisyHeights(scriptedTrack([...FLOWN, ...beats], { baro: false }), 2);
+    expect(drives(fixes)).toEqual([false, false]);
+    expect(liveHoldPoint(runTracker(fixes).state)).not.toBeNull();
   });
 
   const town = (hops) =>
