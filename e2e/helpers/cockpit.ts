@@ -15,6 +15,11 @@ export function layoutFile(text: string) {
 export async function flyWithLayout(page: Page, layout: Layout): Promise<void> {
   await press(page, "cockpit.menu", "menu.edit", "layout.earlier");
   await pickFiles(page, "layout.import", layoutFile(writeLayout(layout)));
+  await saveLayout(page);
+}
+
+/** The editor stays until the save is on disk, and a press on one of its tiles would only select it. */
+export async function saveLayout(page: Page): Promise<void> {
   await press(page, "layout.save");
   await page.getByTestId("layout.editor").waitFor({ state: "detached" });
 }

@@ -3,6 +3,7 @@ import { scriptedTrack } from "@packages/domain/testing/scriptedTrack";
 
 import { signIn, signInAsNew } from "../helpers/account";
 import { openApp, pickFiles, press } from "../helpers/app";
+import { saveLayout } from "../helpers/cockpit";
 import { installReceiver, sendFixes } from "../helpers/receiver";
 import { expect, test } from "../setup/fixtures";
 
@@ -127,14 +128,8 @@ test("a follower sees the track and both photos of one place; a 401 signs the pi
   const { user, call, points } = await armLive(page, "private");
   const fixes = glide(60);
   await sendFixes(page, fixes.slice(0, 40));
-  await press(
-    page,
-    "cockpit.menu",
-    "menu.edit",
-    "layout.add",
-    "layout.gallery.capture",
-    "layout.save",
-  );
+  await press(page, "cockpit.menu", "menu.edit", "layout.add", "layout.gallery.capture");
+  await saveLayout(page);
   const photo = {
     name: "view.jpg",
     mimeType: "image/jpeg",

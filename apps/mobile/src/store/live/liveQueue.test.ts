@@ -17,7 +17,7 @@ import { downloadFlights, sendUploads } from "./flightTransfers";
 import { createLiveFeed } from "./liveFeed";
 import { sendNextMedia, sendPositions } from "./sendLive";
 
-vi.mock("@/platform/pauseForScreen", () => ({ pauseForScreen: () => undefined }));
+vi.mock("@/platform/pauseForScreen", () => ({ pauseForScreen: async () => {} }));
 
 const backend = await startTestApi();
 afterAll(backend.close);
