@@ -28,8 +28,7 @@ lint: $(INSTALLED)
 	knip
 
 unit: $(INSTALLED) dist/glider.mjs
-	vitest run
-	scripts/withPostgres.sh vitest run apps/backend
+	scripts/withPostgres.sh vitest run
 
 native: $(INSTALLED)
 	$(MOBILE) node_modules/.bin/jest --maxWorkers=100%

@@ -21,5 +21,9 @@ export function cameraShowing(text: string, file: string): string[] {
     file,
     Buffer.concat([Buffer.from(header), luma, Buffer.alloc(luma.length / 2, 128)]),
   );
-  return ["--use-fake-device-for-media-stream", `--use-file-for-fake-video-capture=${file}`];
+  return [
+    "--use-fake-ui-for-media-stream",
+    "--use-fake-device-for-media-stream",
+    `--use-file-for-fake-video-capture=${file}`,
+  ];
 }

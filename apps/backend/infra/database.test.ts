@@ -8,7 +8,6 @@ import { text } from "node:stream/consumers";
 import { serverValues } from "@infra/drizzle/schema/serverValue";
 import { afterAll, describe, expect, it } from "vitest";
 
-import { testPostgresUrl } from "../testing/testServices";
 import { openDatabase } from "./database";
 
 const DATA_DIR = await mkdtemp(join(tmpdir(), "glider-"));
@@ -39,7 +38,7 @@ const WRITE_TO_FULL_DISK = `
   (await import("node:module")).syncBuiltinESMExports();
   await db.execute("update server_values set value = 'no'").catch(() => {})`;
 
-describe.skipIf(testPostgresUrl)("the embedded database", () => {
+describe("the embedded database", () => {
   it("refuses a second process, stops on a full disk, and keeps its rows over a restart", async () => {
     const first = await openDatabase({ DATA_DIR });
     await first.db.insert(serverValues).values({ name: "kept", value: "yes" });
