@@ -128,6 +128,7 @@ test("a follower sees the track and both photos of one place; a 401 signs the pi
   const { user, call, points } = await armLive(page, "private");
   const fixes = glide(60);
   await sendFixes(page, fixes.slice(0, 40));
+  await expect(page.getByTestId("live.status")).toHaveText("Live");
   await press(page, "cockpit.menu", "menu.edit", "layout.add", "layout.gallery.capture");
   await saveLayout(page);
   const photo = {
